@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Headland',
+  slug: 'headland',
+  platforms: ['web'],
+  web: { bundler: 'metro', favicon: '../../assets/splash-icon.png' },
+};

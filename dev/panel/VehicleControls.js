@@ -1,0 +1,3 @@
+export function VehicleControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export * from './account/index.js';
+export * from './circle/index.js';
+export * from './community/index.js';

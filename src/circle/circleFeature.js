@@ -1,0 +1,3 @@
+import { CircleScreen } from './CircleScreen.js';
+
+export const circleFeature = { screens: { Circle: { component: CircleScreen, tab: 'Circle' } } };

@@ -1,0 +1,5 @@
+import { Screen } from '../ui/Screen.js';
+
+export function CommunityScreen() {
+  return <Screen title="Community" isTabRoot />;
+}

@@ -1,0 +1,5 @@
+import { CommunityScreen } from './CommunityScreen.js';
+
+export const communityFeature = {
+  screens: { Community: { component: CommunityScreen, tab: 'Community' } },
+};

@@ -1,0 +1,27 @@
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, initializeFirestore } from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+
+const CALL_TIMEOUT_MS = 30_000;
+
+/** Returns `{ app, auth, firestore, functions }`. `emulators` is `{ host, ports }` or undefined. */
+export function createFirebase({ options, persistence, emulators, appName }) {
+  const app = initializeApp(options, appName);
+  const auth = initializeAuth(app, { persistence });
+  const firestore = initializeFirestore(app, { ignoreUndefinedProperties: true });
+  const functions = getFunctions(app);
+  if (emulators) {
+    const { host, ports } = emulators;
+    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+    connectFirestoreEmulator(firestore, host, ports.firestore);
+    connectFunctionsEmulator(functions, host, ports.functions);
+  }
+  return { app, auth, firestore, functions };
+}
+
+/** Calls a Cloud Function and returns its data. A refusal has `error.details.reason`. */
+export async function callFunction(firebase, functionName, data) {
+  const callable = httpsCallable(firebase.functions, functionName, { timeout: CALL_TIMEOUT_MS });
+  return (await callable(data)).data;
+}

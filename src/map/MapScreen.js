@@ -1,0 +1,92 @@
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useRuntime } from '../ui/runtimeContext.js';
+import { Slot } from '../ui/Slot.js';
+import { MapCanvas } from './components/MapCanvas.js';
+import { MapControls } from './components/MapControls.js';
+import { MapSheet } from './components/MapSheet.js';
+import { SheetLayout } from './components/SheetLayout.js';
+import { useFollowUser } from './hooks/useFollowUser.js';
+import { useLivePosition } from './hooks/useLivePosition.js';
+import { PositionLayer } from './layers/PositionLayer.js';
+import {
+  closeSheet,
+  selectCameraTarget,
+  selectTopSheet,
+  setCamera,
+  setIsFollowingUser,
+  setLiveBearing,
+} from './mapSlice.js';
+
+// One element for every render, so that a camera move does not re-render the features' layers.
+const MAP_LAYERS = (
+  <>
+    <Slot name="mapLayers" />
+    <PositionLayer />
+  </>
+);
+
+function MainMap({ sheet, ...paddings }) {
+  const runtime = useRuntime();
+  const dispatch = useDispatch();
+  const target = useSelector(selectCameraTarget);
+  useLivePosition();
+  useFollowUser();
+
+  function handleCameraMove({ bearing, isUserGesture }) {
+    dispatch(setLiveBearing(bearing));
+    if (isUserGesture) dispatch(setIsFollowingUser(false));
+  }
+
+  return (
+    <MapCanvas
+      {...paddings}
+      showsOverlays
+      target={target}
+      onCameraMove={handleCameraMove}
+      onCameraIdle={(camera) => dispatch(setCamera(camera))}
+      onPress={(position) => sheet?.onMapPress?.(runtime, position)}
+      onLongPress={(position) =>
+        runtime.features.forEach((feature) => feature.onMapLongPress?.(runtime, position))
+      }
+    >
+      {MAP_LAYERS}
+    </MapCanvas>
+  );
+}
+
+/** Composes the layers, controls, sheets and panels that the features register. */
+export function MapScreen() {
+  const { mapSheets, mapPanels } = useRuntime();
+  const dispatch = useDispatch();
+  const topSheet = useSelector(selectTopSheet);
+  const activePanels = useSelector(
+    (state) => mapPanels.filter(({ selectIsActive }) => selectIsActive(state)),
+    shallowEqual,
+  );
+  const sheet = topSheet && mapSheets[topSheet.name];
+  const hasPanel = activePanels.length > 0;
+
+  return (
+    <SheetLayout
+      renderMap={(paddings) => <MainMap sheet={sheet} {...paddings} />}
+      renderControls={({ height }) => (
+        <MapControls sheet={sheet} hasPanel={hasPanel} height={height} />
+      )}
+    >
+      {sheet && (
+        <sheet.Component
+          key={topSheet.name}
+          {...topSheet.params}
+          onClose={() => dispatch(closeSheet(topSheet.name))}
+        />
+      )}
+      {!sheet && hasPanel && (
+        <MapSheet isAboveTabBar maxHeightRatio={0.52}>
+          {activePanels.map(({ name, Component }) => (
+            <Component key={name} isCompact={activePanels.length > 1} />
+          ))}
+        </MapSheet>
+      )}
+    </SheetLayout>
+  );
+}

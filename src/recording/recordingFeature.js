@@ -1,0 +1,3 @@
+import { recordingSlice } from './recordingSlice.js';
+
+export const recordingFeature = { slices: [recordingSlice] };

@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+import { selectUnits } from '../core/settingsSlice.js';
+
+/** Returns 'metric' or 'imperial'. */
+export function useUnits() {
+  return useSelector(selectUnits);
+}

@@ -1,0 +1,3 @@
+export function createFakeRoutingService() {
+  return {};
+}
