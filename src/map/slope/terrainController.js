@@ -1,0 +1,34 @@
+import pLimit from 'p-limit';
+import { sampleElevations, sampleSlopes } from '../../terrain/sampleTerrain.js';
+import { resolveTileSource } from '../catalog/layerCatalog.js';
+import { createElevationLoader } from './elevationLoader.js';
+
+/** Returns `runTask(compute)`, which runs one computation at a time and lets events in between. */
+function createTaskRunner() {
+  const enqueueTask = pLimit(1);
+  return (compute) =>
+    enqueueTask(async () => {
+      await new Promise((resolve) => setTimeout(resolve));
+      return compute();
+    });
+}
+
+/**
+ * Reads the terrain from elevation tiles. Results have null where the terrain is unknown, which
+ * includes the tiles that were skipped because `signal` aborted.
+ */
+export function createTerrainController(runtime) {
+  const runTask = createTaskRunner();
+  const loadGrid = createElevationLoader(runtime, runTask);
+  const source = resolveTileSource(runtime.tileSources, 'elevation');
+
+  return {
+    /** Resolves with metres above sea level for each position; the sea reads as 0. */
+    readElevations: (positions, { signal } = {}) =>
+      sampleElevations(positions, source, (tile) => loadGrid(tile, signal)),
+
+    /** Resolves with degrees for each position. */
+    readSlopes: (positions, { signal } = {}) =>
+      sampleSlopes(positions, (tile) => loadGrid(tile, signal)),
+  };
+}
