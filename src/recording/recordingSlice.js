@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 const initialState = {
   // 'none', 'recording' or 'paused'.
   status: 'none',
-  // While paused: 'user', 'background', 'interrupted', 'location' or 'stopped' (the save form).
+  // While paused: 'user', 'background', 'interrupted' or 'location'.
   pauseReason: null,
   wasRecovered: false,
   hasWriteFailure: false,
@@ -31,11 +31,12 @@ export const recordingSlice = createSlice({
     selectRecording: (state) => state,
     selectRecordingStatus: (state) => state.status,
     selectHasRecording: (state) => state.status !== 'none',
+    selectPointCount: (state) => state.pointCount,
   },
 });
 
 export const { updateRecording, resetRecording } = recordingSlice.actions;
-export const { selectRecording, selectRecordingStatus, selectHasRecording } =
+export const { selectRecording, selectRecordingStatus, selectHasRecording, selectPointCount } =
   recordingSlice.selectors;
 
 export function getElapsedS({ endedDurationS, segmentStartMs }, nowMs) {
