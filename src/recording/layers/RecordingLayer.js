@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { createGeoJsonSource, createLineFeatures, createPointFeature } from '../../geo/geoJson.js';
 import { LayerGroup } from '../../map/layers/LayerGroup.js';
@@ -23,6 +23,10 @@ export function createRecordingGroup(id, points, startPoint) {
   };
 }
 
+const Prefix = memo(function Prefix({ points }) {
+  return <LayerGroup group={createRecordingGroup('recording-prefix', points)} />;
+});
+
 function LiveLine() {
   const { recorder } = useRuntime();
   const [splitLine] = useState(createLineSplitter);
@@ -30,10 +34,9 @@ function LiveLine() {
   useSelector(selectPointCount);
   const points = recorder.getPoints();
   const { prefix, tail } = splitLine(points);
-  const prefixGroup = useMemo(() => createRecordingGroup('recording-prefix', prefix), [prefix]);
   return (
     <>
-      <LayerGroup group={prefixGroup} />
+      <Prefix points={prefix} />
       <LayerGroup group={createRecordingGroup('recording-tail', tail, points[0])} />
     </>
   );
