@@ -1,7 +1,7 @@
 import { openPlanner } from './openPlanner.js';
 
-/** Appends a stop to the draft route and opens the planner on the map, from any screen. */
-export function addStopToRoute(runtime, { lat, lon, label }) {
-  runtime.planner.addStop({ lat, lon, ...(label && { label }) });
+/** Appends `stop`, `{ lat, lon, label? }`, to the draft and opens the planner, from any screen. */
+export function addStopToRoute(runtime, stop) {
+  runtime.planner.addStop(stop);
   openPlanner(runtime);
 }

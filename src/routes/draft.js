@@ -9,7 +9,7 @@ export const MAX_STOP_COUNT = 200;
  */
 export const EMPTY_DRAFT = { recordId: null, name: '', source: 'drawn', stops: [], legs: [] };
 
-export const toPoint = ({ lat, lon }) => ({ lat, lon, segment: 0 });
+const toPoint = ({ lat, lon }) => ({ lat, lon, segment: 0 });
 const isSamePosition = (a, b) => a.lat === b.lat && a.lon === b.lon;
 
 /**
@@ -138,4 +138,19 @@ export function applyPath(draft, legIndex, { points: pathPoints, durationS }) {
     stops: spliceList(stops, legIndex, 2, from, to),
     legs: spliceList(legs, legIndex, 1, leg),
   };
+}
+
+const isRetryable = ({ failure }) => failure === 'offline' || failure === 'unreachable';
+
+function lacksTerrain({ points, slopeBands }) {
+  return points.every(({ ele }) => ele === undefined) || Boolean(slopeBands?.includes(null));
+}
+
+/** Queues again the legs whose routing or terrain failed for want of a connection. */
+export function retryLegs(draft) {
+  const legs = draft.legs.map((leg, index) => {
+    if (isRetryable(leg)) return connectStops(draft.stops[index], draft.stops[index + 1], leg.mode);
+    return leg.status === 'ready' && lacksTerrain(leg) ? { ...leg, status: 'measuring' } : leg;
+  });
+  return legs.every((leg, index) => leg === draft.legs[index]) ? draft : { ...draft, legs };
 }

@@ -15,3 +15,12 @@ export function estimateDurationS({ distanceM, gainM }, activity) {
   const { speedKmh, climbSecondsPerMetre } = TRAVEL_MODELS[activity];
   return (distanceM * 3.6) / speedKmh + (gainM ?? 0) * climbSecondsPerMetre;
 }
+
+const MIN_SEA_FRACTION = 0.8;
+
+/** Returns the activity that a planned line implies. The terrain grid reads the sea as 0 m. */
+export function inferActivity({ mode, points }) {
+  if (mode === 'roads') return 'drive';
+  const seaPointCount = points.filter(({ ele }) => ele === 0).length;
+  return mode === 'straight' && seaPointCount >= points.length * MIN_SEA_FRACTION ? 'boat' : 'hike';
+}

@@ -1,0 +1,32 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { LayerGroup } from '../../map/layers/LayerGroup.js';
+import { useRuntime } from '../../ui/runtimeContext.js';
+import { selectFollowStatus, selectSession } from '../followSlice.js';
+import { createConnectorGroup, createFollowGroups } from './followGroups.js';
+
+function FollowedLine({ status }) {
+  const { follow } = useRuntime();
+  const [groups] = useState(() => createFollowGroups(follow.getPoints()));
+  const { position, nearestPosition, offRouteSinceMs } = status;
+  const progressM = status.hasArrived ? Infinity : Math.round(status.progressM);
+  const tailIndex = groups.getTailIndex(progressM);
+  const tailGroup = useMemo(() => groups.createTailGroup(tailIndex), [groups, tailIndex]);
+  const headGroup = useMemo(() => groups.createHeadGroup(progressM), [groups, progressM]);
+  return (
+    <>
+      <LayerGroup group={groups.wholeGroup} />
+      <LayerGroup group={tailGroup} />
+      <LayerGroup group={headGroup} />
+      {position && offRouteSinceMs !== null && (
+        <LayerGroup group={createConnectorGroup([position, nearestPosition])} />
+      )}
+    </>
+  );
+}
+
+export function FollowLayer() {
+  const session = useSelector(selectSession);
+  const status = useSelector(selectFollowStatus);
+  return status && <FollowedLine key={session.id} status={status} />;
+}
