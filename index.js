@@ -9,7 +9,8 @@ import { createAuthPersistence } from './src/platform/authPersistence.js';
 import { registerBackgroundTasks } from './src/platform/backgroundTasks.js';
 import { createPlatform } from './src/platform/createPlatform.js';
 
-const { firebaseOptions, operatorContact, serviceUrls, tileSources } = readConfiguration();
+const { firebaseOptions, functionsUrl, operatorContact, serviceUrls, tileSources } =
+  readConfiguration();
 const platform = createPlatform({ operatorContact });
 const requestHttp = createHttpRequester({ fetch, userAgent: platform.device.userAgent });
 
@@ -19,7 +20,11 @@ const runtime = createRuntime({
   tileSources,
   services: createServices({ serviceUrls, requestHttp }),
   firebase: firebaseOptions.projectId
-    ? createFirebase({ options: firebaseOptions, persistence: createAuthPersistence() })
+    ? createFirebase({
+        options: firebaseOptions,
+        functionsUrl,
+        persistence: createAuthPersistence(),
+      })
     : null,
 });
 

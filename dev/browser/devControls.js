@@ -6,7 +6,7 @@ import { TEST_PASSWORD } from '../testLogins.js';
 import { getPermission } from './browserPlatform.js';
 
 const STORAGE_KEY = 'devDevice';
-const MAX_BATCH_SIZE = 10;
+const MAX_BATCH_SIZE = 300;
 
 const DEFAULT_CONTROLS = {
   path: 'trail',

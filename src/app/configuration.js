@@ -7,6 +7,7 @@ export function readConfiguration() {
       projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
+    functionsUrl: process.env.EXPO_PUBLIC_FIREBASE_FUNCTIONS_URL,
     tileSources: {
       topo: { url: process.env.EXPO_PUBLIC_TOPO_TILE_URL },
       satellite: { url: process.env.EXPO_PUBLIC_SATELLITE_TILE_URL },

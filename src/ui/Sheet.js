@@ -74,7 +74,11 @@ export function ModalSheet({ title, onClose, children }) {
   useBackHandler(onClose);
   return (
     <Portal>
-      <Sheet backdropComponent={renderBackdrop} onClose={onClose}>
+      <Sheet
+        backgroundStyle={[styles.background, styles.modalBackground]}
+        backdropComponent={renderBackdrop}
+        onClose={onClose}
+      >
         <SheetHeader title={title} />
         {children}
       </Sheet>
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
+  modalBackground: { borderTopWidth: 1, borderColor: colors.raised },
   handle: { width: 36, backgroundColor: colors.inactive },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   action: { marginRight: -spacing.lg, marginVertical: -spacing.sm },

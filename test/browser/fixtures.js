@@ -15,7 +15,12 @@ export const test = baseTest.extend({
     const contexts = [];
     const consoleErrors = [];
     await use(async ({ email, controls, showsWelcome } = {}) => {
-      const context = await browser.newContext({ viewport, locale, timezoneId });
+      const context = await browser.newContext({
+        viewport,
+        locale,
+        timezoneId,
+        reducedMotion: 'reduce',
+      });
       contexts.push(context);
       await context.addInitScript(
         (device) => {

@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect } from 'react';
 import { Sheet } from '../../ui/Sheet.js';
 import { useBackHandler } from '../../ui/useBackHandler.js';
 
-/** Receives the resting top edge of the sheet that covers a map, or null when it closes. */
+/** Receives the distance from the status bar to the resting sheet, or null when it closes. */
 export const SheetTopContext = createContext(null);
 
 /**

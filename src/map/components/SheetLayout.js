@@ -16,7 +16,8 @@ export function SheetLayout({ renderMap, renderControls, children }) {
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
   const [sheetTop, setSheetTop] = useState(null);
-  const sheetHeight = sheetTop === null ? 0 : Math.max(0, Math.round(height - sheetTop));
+  const sheetHeight =
+    sheetTop === null ? 0 : Math.max(0, Math.round(height - insets.top - sheetTop));
   const top = insets.top + spacing.sm;
   const bottom = sheetHeight + spacing.md;
 
