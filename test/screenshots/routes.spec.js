@@ -1,0 +1,70 @@
+import { readIsland } from '../../dev/servers/readIsland.js';
+import { test } from '../browser/fixtures.js';
+import { planRoute, saveRoute, tapMap, waitForRoute } from '../browser/planner.js';
+import { findIslandPath } from '../fakes/wayGraph.js';
+
+const TRAIL = findIslandPath(readIsland(), 'Kestrel Trailhead', 'Osprey Peak');
+const STOPS = [0, 0.35, 0.7, 1].map((fraction) => TRAIL[Math.round((TRAIL.length - 1) * fraction)]);
+const LONG_NAME = 'Osprey Peak from Kestrel Trailhead by the long north-west ridge and back again';
+
+test('planner', async ({ launchPhone }) => {
+  const phone = await launchPhone({ controls: { isStill: true } });
+  await phone.pressButton('Plan route');
+  await phone.saveScreenshot('planner-empty');
+  await phone.pressButton('Close planner');
+  await planRoute(phone, STOPS);
+  await phone.saveScreenshot('planner-route');
+  await phone.pressButton('Stop 2');
+  await phone.saveScreenshot('planner-stop');
+  await phone.pressButton('Done');
+  await phone.saveScreenshot('planner-route');
+  await tapMap(phone, { lat: 47.764, lon: -123.429 });
+  await waitForRoute(phone);
+  await phone.saveScreenshot('planner-unroutable');
+  await phone.setControls({ isOffline: true });
+  await phone.restartProcess();
+  await phone.pressButton('Plan route');
+  await phone.saveScreenshot('planner-offline');
+  await phone.pressButton('Save route');
+  await phone.saveScreenshot('planner-save');
+});
+
+test('follow', async ({ launchPhone }) => {
+  const phone = await launchPhone();
+  await planRoute(phone, STOPS);
+  await saveRoute(phone, LONG_NAME);
+  await phone.pressButton('Follow');
+  await phone.saveScreenshot('follow-direction');
+  await phone.pressButton('Start to finish');
+  await phone.skipSeconds(600);
+  await phone.saveScreenshot('follow-on-route');
+  await phone.setControls({ isOffRoute: true });
+  await phone.skipSeconds(90);
+  await phone.saveScreenshot('follow-off-route');
+  await phone.pressButton('Record');
+  await phone.skipSeconds(10);
+  await phone.saveScreenshot('follow-recording');
+  await phone.openTab('Tracks');
+  await phone.saveScreenshot('follow-other-tab');
+  await phone.openTab('Map');
+  await phone.setControls({ isOffRoute: false, permissionLevel: 'whileInUse' });
+  await phone.skipSeconds(200);
+  await phone.saveScreenshot('follow-screen-on-only');
+  await phone.pressButton('End following');
+  await phone.pressButton('Stop following');
+  await phone.saveScreenshot('follow-back-to-start-button');
+  await phone.setControls({ permissionLevel: 'always', isStill: true });
+  await phone.pressButton('Back to start');
+  await phone.saveScreenshot('follow-back-to-start');
+});
+
+test('arrival', async ({ launchPhone }) => {
+  const phone = await launchPhone({ controls: { isStill: true } });
+  await planRoute(phone, [TRAIL[0], TRAIL[8]]);
+  await saveRoute(phone, 'Creek crossing');
+  await phone.pressButton('Follow');
+  await phone.pressButton('Start to finish');
+  await phone.setControls({ isStill: false });
+  await phone.skipSeconds(400);
+  await phone.saveScreenshot('follow-arrived');
+});
