@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { createContext, memo, useContext, useEffect, useEffectEvent } from 'react';
 
 export const MapContext = createContext(null);
@@ -8,7 +9,20 @@ function updateLayer(map, { id, paint = {}, layout = {}, filter }) {
   if (filter) map.setFilter(id, filter);
 }
 
-export const MapSource = memo(function MapSource({ id, source, layers, onPress }) {
+/** Adds bundled `images` to the style, where they stay for the life of the map. */
+function addImages(map, images) {
+  let isCancelled = false;
+  for (const [name, assetModule] of Object.entries(images)) {
+    const image = new Image();
+    image.onload = () => !isCancelled && !map.hasImage(name) && map.addImage(name, image);
+    image.src = Asset.fromModule(assetModule).uri;
+  }
+  return () => {
+    isCancelled = true;
+  };
+}
+
+export const MapSource = memo(function MapSource({ id, source, layers, images, onPress }) {
   const map = useContext(MapContext);
   const layerKey = layers.map((layer) => `${layer.id}<${layer.beforeId}`).join();
   const data = source?.data;
@@ -36,6 +50,7 @@ export const MapSource = memo(function MapSource({ id, source, layers, onPress }
     onPress(feature.properties);
   });
 
+  useEffect(() => images && addImages(map, images), [map, images]);
   useEffect(() => addToMap(), [map, id, layerKey]);
   useEffect(() => layers.forEach((layer) => updateLayer(map, layer)), [map, layers]);
   useEffect(() => void (data && map.getSource(id).setData(data)), [map, id, data]);

@@ -1,6 +1,7 @@
 import {
   Camera,
   GeoJSONSource,
+  Images,
   ImageSource,
   Layer,
   Map,
@@ -11,7 +12,15 @@ import {
   TransformRequestManager,
   VectorSource,
 } from '@maplibre/maplibre-react-native';
-import { memo, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { Platform } from 'react-native';
 import { wrapLongitude } from '../geo/distance.js';
 
@@ -23,6 +32,10 @@ const SOURCE_COMPONENTS = {
   vector: VectorSource,
 };
 
+// While a new style loads, Android restores sources in hash order, which reorders their layers,
+// and drops layers that have no source. MapSource therefore unmounts until the style is ready.
+const IsStyleReadyContext = createContext(true);
+
 const toLngLat = ({ lat, lon }) => [lon, lat];
 const toPosition = ([lon, lat]) => ({ lat, lon: wrapLongitude(lon) });
 
@@ -32,7 +45,7 @@ export function configureMapRequests(userAgent) {
   if (Platform.OS === 'android') NetworkManager.setConnected(true);
 }
 
-function toCameraEvent({ nativeEvent: { center, zoom, bearing, bounds, userInteraction } }) {
+function toCameraEvent({ center, zoom, bearing, bounds, userInteraction = false }) {
   return { center: toPosition(center), zoom, bearing, bounds, isUserGesture: userInteraction };
 }
 
@@ -50,18 +63,36 @@ export function MapView({
   onLongPress,
   children,
 }) {
+  const mapRef = useRef(null);
   const cameraRef = useRef(null);
+  const styleJson = JSON.stringify(mapStyle);
   const [initialCamera] = useState(camera);
   const [isLoaded, setIsLoaded] = useState(false);
+  const [readyStyleJson, setReadyStyleJson] = useState(styleJson);
+  const reportViewState = useEffectEvent((viewState) => onCameraIdle(toCameraEvent(viewState)));
 
   useEffect(() => {
     if (!isLoaded) return;
+    if (camera === initialCamera) {
+      // The initial camera need not raise a region event, and callers need its bounds.
+      mapRef.current
+        .getViewState()
+        .then((viewState) => reportViewState(viewState))
+        .catch((error) => console.warn('Reading the initial view state failed', error));
+      return;
+    }
     const { center, zoom, bearing, durationMs } = camera;
     cameraRef.current.easeTo({ center: toLngLat(center), zoom, bearing, duration: durationMs });
-  }, [camera, isLoaded]);
+  }, [camera, initialCamera, isLoaded]);
+
+  function handleStyleLoad() {
+    setIsLoaded(true);
+    setReadyStyleJson(styleJson);
+  }
 
   return (
     <Map
+      ref={mapRef}
       mapStyle={mapStyle}
       // A surface view ignores the rounded corners of the card around a preview.
       androidView={isInteractive ? 'surface' : 'texture'}
@@ -74,9 +105,9 @@ export function MapView({
       touchRotate={isInteractive}
       doubleTapZoom={isInteractive}
       doubleTapHoldZoom={isInteractive}
-      onDidFinishLoadingStyle={() => setIsLoaded(true)}
-      onRegionIsChanging={(event) => onCameraMove(toCameraEvent(event))}
-      onRegionDidChange={(event) => onCameraIdle(toCameraEvent(event))}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onRegionIsChanging={(event) => onCameraMove(toCameraEvent(event.nativeEvent))}
+      onRegionDidChange={(event) => onCameraIdle(toCameraEvent(event.nativeEvent))}
       onPress={(event) => onPress?.(toPosition(event.nativeEvent.lngLat))}
       onLongPress={(event) => onLongPress?.(toPosition(event.nativeEvent.lngLat))}
     >
@@ -88,14 +119,20 @@ export function MapView({
           bearing: initialCamera.bearing,
         }}
       />
-      {children}
+      <IsStyleReadyContext value={readyStyleJson === styleJson}>{children}</IsStyleReadyContext>
     </Map>
   );
 }
 
 /** Draws one style-spec `source` and its `layers`, each below its `beforeId`. */
-export const MapSource = memo(function MapSource({ id, source, layers, onPress }) {
-  const layerElements = layers.map((layer) => <Layer key={layer.id} {...layer} />);
+export const MapSource = memo(function MapSource({ id, source, layers, images, onPress }) {
+  if (!useContext(IsStyleReadyContext)) return null;
+  // A native layer is inserted directly below its `beforeId`, whatever its index among its
+  // siblings, so any change of the list inserts all of them again, in order.
+  const listKey = layers.map((layer) => layer.id).join();
+  const layerElements = layers.map((layer, index) => (
+    <Layer key={`${index}:${listKey}`} {...layer} />
+  ));
   if (!source) return layerElements;
   const { type, ...sourceProps } = source;
   const Source = SOURCE_COMPONENTS[type];
@@ -106,9 +143,12 @@ export const MapSource = memo(function MapSource({ id, source, layers, onPress }
   }
 
   return (
-    <Source id={id} {...sourceProps} {...(onPress && { onPress: handlePress })}>
-      {layerElements}
-    </Source>
+    <>
+      {images && <Images images={images} />}
+      <Source id={id} {...sourceProps} {...(onPress && { onPress: handlePress })}>
+        {layerElements}
+      </Source>
+    </>
   );
 });
 

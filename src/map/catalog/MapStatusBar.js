@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
+import { useDrawnBaseMap } from './useDrawnBaseMap.js';
 
 export function MapStatusBar() {
-  return <StatusBar style="dark" />;
+  return <StatusBar style={useDrawnBaseMap().isDark ? 'light' : 'dark'} />;
 }

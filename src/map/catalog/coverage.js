@@ -33,18 +33,15 @@ const PUERTO_RICO_AND_VIRGIN_ISLANDS = createRectangle(-68.1, 17.3, -64.4, 18.9)
 const MARIANA_ISLANDS = createRectangle(144, 13, 146.5, 21);
 const AMERICAN_SAMOA = createRectangle(-171.2, -15, -168, -10.9);
 
-export const UNITED_STATES = {
-  name: 'the United States',
-  rings: [
-    CONTIGUOUS_STATES,
-    ALASKA,
-    WESTERN_ALEUTIANS,
-    HAWAII,
-    PUERTO_RICO_AND_VIRGIN_ISLANDS,
-    MARIANA_ISLANDS,
-    AMERICAN_SAMOA,
-  ],
-};
+export const UNITED_STATES = [
+  CONTIGUOUS_STATES,
+  ALASKA,
+  WESTERN_ALEUTIANS,
+  HAWAII,
+  PUERTO_RICO_AND_VIRGIN_ISLANDS,
+  MARIANA_ISLANDS,
+  AMERICAN_SAMOA,
+];
 
 function isInsideRing(ring, { lat, lon }) {
   const crossedEdges = ring.filter(([fromLon, fromLat], index) => {
@@ -55,12 +52,8 @@ function isInsideRing(ring, { lat, lon }) {
   return crossedEdges.length % 2 === 1;
 }
 
-/** Returns whether `position` is in `region`; a source without a region is worldwide. */
-export function isInsideRegion(region, position) {
-  return !region || region.rings.some((ring) => isInsideRing(ring, position));
-}
-
-/** Returns whether a resolved tile source has data at `position`. */
+/** Returns whether a resolved tile source has data at `position`; with no `region` it is worldwide. */
 export function coversPosition({ bounds, region }, position) {
-  return containsPosition(bounds, position) && isInsideRegion(region, position);
+  const isInRegion = !region || region.some((ring) => isInsideRing(ring, position));
+  return isInRegion && containsPosition(bounds, position);
 }

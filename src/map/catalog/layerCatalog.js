@@ -21,7 +21,7 @@ const TILE_SOURCES = {
     type: 'raster',
     maxZoom: 16,
     region: UNITED_STATES,
-    credit: { name: 'USGS', notice: USGS_NOTICE },
+    credit: { title: 'Topographic maps', shortName: 'USGS', notice: USGS_NOTICE },
     offline: { averageTileBytes: 22_000 },
   },
   satellite: {
@@ -29,35 +29,44 @@ const TILE_SOURCES = {
     maxZoom: 16,
     region: UNITED_STATES,
     worldwideMaxZoom: 8,
-    credit: { name: 'USGS', notice: `Imagery from USDA and USGS. ${USGS_NOTICE}` },
+    credit: {
+      title: 'Imagery',
+      shortName: 'USGS',
+      notice: `Imagery from USDA and USGS. ${USGS_NOTICE}`,
+    },
     offline: { averageTileBytes: 26_000 },
   },
   nautical: {
     type: 'raster',
     maxZoom: 16,
     region: UNITED_STATES,
-    credit: { name: 'NOAA', notice: 'NOAA Office of Coast Survey. Not for navigation.' },
+    credit: {
+      title: 'Nautical charts',
+      shortName: 'NOAA',
+      notice: 'NOAA Office of Coast Survey. Not for navigation.',
+    },
     offline: { averageTileBytes: 10_000 },
   },
   streams: {
     type: 'raster',
     maxZoom: 16,
     region: UNITED_STATES,
-    credit: { name: 'USGS', notice: USGS_NOTICE },
+    credit: { title: 'Streams and rivers', shortName: 'USGS', notice: USGS_NOTICE },
     offline: { averageTileBytes: 5000 },
   },
   watersheds: {
     type: 'raster',
     maxZoom: 14,
     region: UNITED_STATES,
-    credit: { name: 'USGS', notice: USGS_NOTICE },
+    credit: { title: 'Watersheds', shortName: 'USGS', notice: USGS_NOTICE },
     offline: { averageTileBytes: 4000 },
   },
   vector: {
     type: 'vector',
     maxZoom: 14,
     credit: {
-      name: '© OpenStreetMap',
+      title: 'Roads, trails and names',
+      shortName: '©\u00a0OSM',
       notice: 'OpenFreeMap © OpenMapTiles. Data © OpenStreetMap contributors.',
     },
     offline: { averageTileBytes: 16_000, maxTileCount: 3000, maxBytes: 50_000_000 },
@@ -66,7 +75,8 @@ const TILE_SOURCES = {
     type: 'raster-dem',
     maxZoom: 13,
     credit: {
-      name: 'USGS',
+      title: 'Elevation',
+      shortName: 'USGS',
       notice:
         '3DEP, GMTED2010 and SRTM terrain data courtesy of the U.S. Geological Survey; ETOPO1: NOAA. ' +
         'Outside the United States: ArcticDEM, Geoscience Australia, DGM Österreich, the Government ' +

@@ -29,7 +29,7 @@ export function createElevationLoader(runtime, runTask) {
   async function readGrid(tile, key) {
     try {
       const bytes =
-        (await runtime.offlineTiles?.readTile('elevation', tile)) ?? (await downloadTile(tile));
+        (await runtime.offlineTiles.readTile('elevation', tile)) ?? (await downloadTile(tile));
       if (!bytes) return null;
       const grid = await runTask(() => decodeElevationTile(bytes));
       gridsByKey.set(key, grid);

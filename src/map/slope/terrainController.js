@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { sampleElevations, sampleSlopes } from '../../terrain/sampleTerrain.js';
 import { resolveTileSource } from '../catalog/layerCatalog.js';
 import { createElevationLoader } from './elevationLoader.js';
+import { createSlopeImageLoader } from './slopeImageLoader.js';
 
 /** Returns `runTask(compute)`, which runs one computation at a time and lets events in between. */
 function createTaskRunner() {
@@ -30,5 +31,7 @@ export function createTerrainController(runtime) {
     /** Resolves with degrees for each position. */
     readSlopes: (positions, { signal } = {}) =>
       sampleSlopes(positions, (tile) => loadGrid(tile, signal)),
+
+    loadSlopeImage: createSlopeImageLoader({ files: runtime.platform.files, loadGrid, runTask }),
   };
 }

@@ -1,0 +1,80 @@
+import { moveCamera, selectCamera } from '../mapSlice.js';
+import { retrySlopeTiles, selectHasSlopeStatus } from '../slope/slopeSlice.js';
+import {
+  getMinMapZoom,
+  selectDrawnBaseMap,
+  selectLayerProblem,
+  selectStoredBaseMap,
+} from './layerAvailability.js';
+import { getLayer, resolveTileSource, TILE_OVERLAYS } from './layerCatalog.js';
+import { selectBaseMapId, selectOverlayOpacity, setBaseMap } from './layersSlice.js';
+
+// A notice is `{ icon, message, actionLabel?, action? }`, where `action` is a Redux action.
+
+const ZOOM_MARGIN = 0.5;
+
+function createOfflineNotice(state, layer, camera) {
+  const storedBaseMap = TILE_OVERLAYS.includes(layer) ? null : selectStoredBaseMap(state, camera);
+  return {
+    icon: 'cloud-off-outline',
+    message: `Offline — ${layer.title} not downloaded here`,
+    ...(storedBaseMap && {
+      actionLabel: `Use ${storedBaseMap.title}`,
+      action: setBaseMap(storedBaseMap.id),
+    }),
+  };
+}
+
+function createZoomNotice(tileSources, layer, { center }) {
+  const source = resolveTileSource(tileSources, layer.sourceIds[0]);
+  return {
+    icon: 'magnify-plus-outline',
+    message: `Zoom in to see ${layer.title}`,
+    actionLabel: 'Zoom in',
+    action: moveCamera({ center, zoom: getMinMapZoom(layer, source) + ZOOM_MARGIN }),
+  };
+}
+
+/** `replacement` is the base map that is drawn instead of `layer`, if any. */
+function selectLayerNotice(state, tileSources, layer, replacement) {
+  const camera = selectCamera(state);
+  const suffix = replacement ? `. Showing ${replacement.title}.` : '';
+  switch (selectLayerProblem(state, tileSources, layer, camera)) {
+    case 'unconfigured':
+      return { icon: 'layers-off-outline', message: `${layer.title} is unavailable${suffix}` };
+    case 'coverage':
+      return {
+        icon: 'map-marker-off-outline',
+        message: `No ${layer.title} coverage here${suffix}`,
+      };
+    case 'zoom':
+      return createZoomNotice(tileSources, layer, camera);
+    case 'offline':
+      // Slope has a cache of its own, and reports the tiles that are really missing.
+      return layer.id === 'slope' ? null : createOfflineNotice(state, layer, camera);
+    default:
+      return null;
+  }
+}
+
+const SLOPE_FAILURE_NOTICE = {
+  icon: 'texture-box',
+  message: 'Slope is unknown in hatched areas',
+  actionLabel: 'Retry',
+  action: retrySlopeTiles(),
+};
+
+/** Returns what the main map must say about its layers, most important first. */
+export function selectLayerNotices(state, tileSources) {
+  const chosenBaseMap = getLayer(selectBaseMapId(state));
+  const drawnBaseMap = selectDrawnBaseMap(state, tileSources, selectCamera(state));
+  const replacement = drawnBaseMap === chosenBaseMap ? null : drawnBaseMap;
+  const overlays = TILE_OVERLAYS.filter(({ id }) => selectOverlayOpacity(state, id) !== null);
+  return [
+    drawnBaseMap.warning && { icon: 'alert-outline', message: drawnBaseMap.warning },
+    selectLayerNotice(state, tileSources, chosenBaseMap, replacement),
+    replacement && selectLayerNotice(state, tileSources, replacement),
+    selectHasSlopeStatus(state, 'failed') && SLOPE_FAILURE_NOTICE,
+    ...overlays.map((overlay) => selectLayerNotice(state, tileSources, overlay)),
+  ].filter(Boolean);
+}
