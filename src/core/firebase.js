@@ -5,19 +5,23 @@ import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/
 
 const CALL_TIMEOUT_MS = 30_000;
 
-/** Returns `{ app, auth, firestore, functions }`. `emulators` is `{ host, ports }` or undefined. */
-export function createFirebase({ options, persistence, emulators, appName }) {
+/**
+ * Returns `{ app, auth, firestore, functions, functionsUrl }`. `functionsUrl` is the public address
+ * of the project's HTTP functions. `emulators` is `{ host, ports }` or undefined.
+ */
+export function createFirebase({ options, functionsUrl, persistence, emulators, appName }) {
   const app = initializeApp(options, appName);
   const auth = initializeAuth(app, { persistence });
   const firestore = initializeFirestore(app, { ignoreUndefinedProperties: true });
   const functions = getFunctions(app);
-  if (emulators) {
-    const { host, ports } = emulators;
-    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-    connectFirestoreEmulator(firestore, host, ports.firestore);
-    connectFunctionsEmulator(functions, host, ports.functions);
-  }
-  return { app, auth, firestore, functions };
+  if (!emulators) return { app, auth, firestore, functions, functionsUrl };
+
+  const { host, ports } = emulators;
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, host, ports.firestore);
+  connectFunctionsEmulator(functions, host, ports.functions);
+  const emulatorUrl = `http://${host}:${ports.functions}/${options.projectId}/${functions.region}`;
+  return { app, auth, firestore, functions, functionsUrl: emulatorUrl };
 }
 
 /** Calls a Cloud Function and returns its data. A refusal has `error.details.reason`. */

@@ -1,5 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { selectOwnerId } from '../account/accountSlice.js';
+import { GUEST_OWNER_ID, selectOwnerId } from '../account/accountSlice.js';
 
 /** The records of every owner on this device, including deletions that are not synced yet. */
 export const librarySlice = createSlice({
@@ -38,3 +38,16 @@ export function selectRecord(state, recordId) {
   const record = selectRecordsById(state)[recordId];
   return isVisible(record, selectOwnerId(state)) ? record : null;
 }
+
+/** Returns the current owner's records and deletions that the account has not received yet. */
+export const selectPendingRecords = createSelector(
+  [selectRecordsById, selectOwnerId],
+  (recordsById, ownerId) =>
+    Object.values(recordsById).filter(
+      (record) => record.ownerId === ownerId && record.syncState === 'pending',
+    ),
+);
+
+export const selectGuestRecords = createSelector([selectRecordsById], (recordsById) =>
+  Object.values(recordsById).filter((record) => record.ownerId === GUEST_OWNER_ID),
+);

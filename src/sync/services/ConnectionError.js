@@ -1,0 +1,7 @@
+/** A request did not reach the account, or its response was lost. It may still have been applied. */
+export class ConnectionError extends Error {
+  constructor(message, options) {
+    super(message, options);
+    this.name = 'ConnectionError';
+  }
+}
