@@ -20,19 +20,19 @@ const TRAVEL_MODES = {
 const TRACKS = [
   ['morgan', 'Osprey Peak', 'hike', 1, 8.2, 'Kestrel Trailhead', 'Osprey Peak'],
   ['morgan', 'Sail to Salal Harbor', 'boat', 4, 10.5],
-  ['morgan', 'Mica Peak from camp', 'hike', 8, 9.75, 'Mica Camp', 'Mica Peak'],
-  ['morgan', 'Forest roads to Hemlock', 'overland', 19, 13.1, 'Hemlock Trailhead', 'Hemlock'],
+  ['morgan', 'Mica Peak with Jo', 'hike', 8, 9.75, 'Hemlock Trailhead', 'Mica Peak'],
+  ['morgan', 'Forest roads to Hemlock', 'overland', 19, 13.1, 'Hidden Trailhead', 'Hemlock'],
   ['morgan', 'Coast road to Garnet', 'drive', 27, 15.4, 'Port Alder', 'Garnet'],
-  ['morgan', 'Scouting above Juniper Lake', 'hunt', 45, 6.3, 'Juniper Camp', 'Juniper Peak'],
+  ['morgan', 'Scouting around Bear Lake', 'hunt', 45, 6.3, 'Huckleberry Trailhead', 'Bear Camp'],
   ['jo', 'Trapper Lake before work', 'hike', 2, 7, 'Kestrel Trailhead', 'Trapper Camp'],
-  ['jo', 'Huckleberry Peak', 'hike', 12, 8.6, 'Huckleberry Trailhead', 'Huckleberry Peak'],
+  ['jo', 'Huckleberry Peak', 'hike', 12, 8.6, 'Willow Trailhead', 'Huckleberry Peak'],
   ['sam', 'Harbor to harbor', 'boat', 3, 11.2],
-  ['sam', 'Up to Cedar Trailhead', 'overland', 15, 14, 'Cedar Landing', 'Cedar Trailhead'],
+  ['sam', 'Up to Cedar Trailhead', 'overland', 15, 14, 'Heron Cove', 'Cedar Trailhead'],
 ];
 
 // [ownerId, name, fromName, toName]
 const ROUTES = [
-  ['morgan', 'Overnight at Juniper Camp', 'Juniper Trailhead', 'Juniper Camp'],
+  ['morgan', 'Overnight at Juniper Camp', 'Kestrel Trailhead', 'Juniper Camp'],
   ['jo', 'Hidden Lake in spring', 'Hidden Trailhead', 'Hidden Camp'],
   ['sam', 'Otter Bay run', 'Port Alder', 'Otter Bay'],
 ];
