@@ -4,7 +4,7 @@ import { getMetresPerPixel } from '../geo/mercator.js';
 import { selectReadyAreas } from './offlineSlice.js';
 
 /** The lowest tile zoom that an area stores. */
-export const MIN_STORED_ZOOM = 5;
+export const MIN_STORED_ZOOM = 6;
 
 const VIEW_RADIUS_PX = 500;
 // A change of the glyph URL reloads the native style, so it happens only far from every area.

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 
 // A path starts with its root, `documents/` or `cache/`. Stored paths stay relative because the
 // absolute directories can change between app updates on iOS.
@@ -44,8 +45,6 @@ export const files = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
 
-  async deleteDirectory(path) {
-    const directory = getDirectory(path);
-    if (directory.exists) directory.delete();
-  },
+  // Directory.delete() would block the JavaScript thread for the many files of an offline area.
+  deleteDirectory: async (path) => deleteAsync(getDirectory(path).uri, { idempotent: true }),
 };

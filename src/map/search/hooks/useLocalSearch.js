@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { parseCoordinates } from '../../../geo/parseCoordinates.js';
+import { selectRecords } from '../../../tracks/librarySlice.js';
+import { formatCoordinates } from '../../../ui/formatUnits.js';
+import { createNameSearch } from '../nameSearch.js';
+import { selectRecentPlaces } from '../searchSlice.js';
+
+const MAX_RECORD_COUNT = 8;
+
+/** Returns what `query` finds with no connection: `{ coordinatePlace, records, recentPlaces }`. */
+export function useLocalSearch(query) {
+  const allRecords = useSelector(selectRecords);
+  const allRecentPlaces = useSelector(selectRecentPlaces);
+  const findRecords = useMemo(() => createNameSearch(allRecords), [allRecords]);
+
+  return useMemo(() => {
+    const position = parseCoordinates(query);
+    return {
+      coordinatePlace: position && {
+        name: formatCoordinates(position),
+        kind: 'coordinates',
+        ...position,
+      },
+      records: query ? findRecords(query).slice(0, MAX_RECORD_COUNT) : [],
+      recentPlaces: createNameSearch(allRecentPlaces)(query),
+    };
+  }, [query, findRecords, allRecentPlaces]);
+}
