@@ -1,6 +1,5 @@
 import { RequestError } from '../../src/core/requestHttp.js';
 import { getDistanceM } from '../../src/geo/distance.js';
-import { createNameSearch } from '../../src/map/search/nameSearch.js';
 
 const RESULT_LIMIT = 12;
 
@@ -17,10 +16,10 @@ export function createFakeSearchService({ island, platform }) {
       if (!(await platform.network.getIsOnline())) {
         throw new RequestError('network', 'The search service is unreachable');
       }
-      const nearestFirst = [...places].sort(
-        (a, b) => getDistanceM(near, a) - getDistanceM(near, b),
-      );
-      return createNameSearch(nearestFirst)(query).slice(0, RESULT_LIMIT);
+      return places
+        .filter(({ name }) => name.toLowerCase().includes(query.toLowerCase()))
+        .sort((a, b) => getDistanceM(near, a) - getDistanceM(near, b))
+        .slice(0, RESULT_LIMIT);
     },
   };
 }

@@ -1,77 +1,18 @@
-import { createTileSources } from '../../../dev/tileSources.js';
-import { createFakeClock, createFakePlatform } from '../../../test/fakes/fakePlatform.js';
 import { createMemoryBackend } from '../../../test/fakes/fakeStorage.js';
-import { START_MS } from '../../../test/helpers/fixtures.js';
-import { createStore } from '../../app/createStore.js';
-import { deviceSlice, setIsForeground, setIsOnline } from '../../core/deviceSlice.js';
-import { noticeSlice } from '../../core/noticeSlice.js';
-import { createHttpRequester } from '../../core/requestHttp.js';
+import {
+  getDefaultResponse,
+  PNG_BYTES,
+  RESPONSE_DELAY_MS,
+} from '../../../test/fakes/fakeTileServer.js';
+import { startOfflineAreas } from '../../../test/helpers/startOfflineAreas.js';
+import { setIsForeground, setIsOnline } from '../../core/deviceSlice.js';
 import { listTiles } from '../../geo/tiles.js';
 import { getAreaRecordPath } from '../offlinePaths.js';
-import { offlineSlice, selectAreas, selectUnreadableAreaIds } from '../offlineSlice.js';
-import { createOfflineAreas } from './offlineAreas.js';
-import { createOfflineTiles } from './offlineTiles.js';
+import { selectUnreadableAreaIds } from '../offlineSlice.js';
 
 const BBOX = [-123.42, 47.745, -123.41, 47.755];
 const AREA_FIELDS = { name: 'Kestrel', bbox: BBOX, layers: ['topo'], detail: 'standard' };
-const PNG_BYTES = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 1);
-const RESPONSE_DELAY_MS = 10;
 const [CENTER_TILE] = listTiles(BBOX, 13);
-
-function getDefaultResponse(url) {
-  if (url.includes('/glyphs/')) return { body: Uint8Array.of(0x0a, 0) };
-  return { body: url.includes('/vector/') ? Uint8Array.of(0x1a, 0) : PNG_BYTES };
-}
-
-/** `server.respond(url)` overrides a response with `{ status?, contentType?, body? }`, or throws. */
-function createTileServer() {
-  const server = { urls: [], activeCount: 0, maxActiveCount: 0, respond: () => null };
-  server.fetch = async (url, { signal }) => {
-    server.urls.push(url);
-    server.activeCount += 1;
-    server.maxActiveCount = Math.max(server.maxActiveCount, server.activeCount);
-    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
-    server.activeCount -= 1;
-    if (signal.aborted) throw new Error('Aborted');
-    const {
-      status = 200,
-      contentType,
-      body,
-    } = { ...getDefaultResponse(url), ...server.respond(url) };
-    return {
-      status,
-      ok: status === 200,
-      headers: { get: () => contentType },
-      text: async () => '',
-      arrayBuffer: async () => body.buffer,
-    };
-  };
-  return server;
-}
-
-async function startProcess({ backend = createMemoryBackend(), isForeground = true } = {}) {
-  const server = createTileServer();
-  const store = createStore([deviceSlice, noticeSlice, offlineSlice]);
-  const platform = createFakePlatform({ backend, clock: createFakeClock(() => START_MS) });
-  const runtime = {
-    store,
-    platform,
-    requestHttp: createHttpRequester({ fetch: server.fetch }),
-    tileSources: createTileSources('test://tiles'),
-  };
-  store.dispatch(setIsForeground(isForeground));
-  const controller = createOfflineAreas(runtime);
-  await controller.start();
-  return {
-    ...runtime,
-    ...controller,
-    ...createOfflineTiles(runtime),
-    backend,
-    server,
-    getAreas: () => selectAreas(store.getState()),
-    listPaths: (text) => [...backend.values.keys()].filter((path) => path.includes(text)),
-  };
-}
 
 async function runDownload(app, fields) {
   await app.createArea({ ...AREA_FIELDS, ...fields });
@@ -97,7 +38,7 @@ beforeEach(() => {
 afterEach(() => jest.clearAllTimers());
 
 test('stores the chosen layer and elevation, and reports their size', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
 
   const area = await runDownload(app);
 
@@ -112,7 +53,7 @@ test('stores the chosen layer and elevation, and reports their size', async () =
 });
 
 test('leaves a file for every glyph range, empty where none was downloaded', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
 
   await runDownload(app);
 
@@ -124,7 +65,7 @@ test('leaves a file for every glyph range, empty where none was downloaded', asy
 });
 
 test('downloads one area at a time with four parallel requests', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
 
   await app.createArea(AREA_FIELDS);
   await app.createArea(AREA_FIELDS);
@@ -139,7 +80,7 @@ test.each([
   ['HTTP 404', { status: 404 }],
   ['an empty body', { body: new Uint8Array() }],
 ])('treats %s as an absent tile', async (_, response) => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   app.server.respond = (url) => url.includes('/topo/13/') && response;
 
   const area = await runDownload(app);
@@ -153,7 +94,7 @@ test.each([
   ['an XML error with HTTP 200', { contentType: 'text/xml' }],
   ['an error labelled as an image', { contentType: 'image/png', body: Uint8Array.of(0x7b, 0x7d) }],
 ])('fails on %s and does not store it', async (_, response) => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   app.server.respond = (url) => url.includes('/topo/13/') && response;
 
   const area = await runDownload(app);
@@ -163,7 +104,7 @@ test.each([
 });
 
 test('fails when every tile is absent, and starts over on retry', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   app.server.respond = () => ({ status: 404 });
   const area = await runDownload(app);
   expect(area.failure).toBe('noData');
@@ -176,14 +117,14 @@ test('fails when every tile is absent, and starts over on retry', async () => {
 });
 
 test('retries a request that fails once', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   app.server.respond = () => app.server.urls.length <= 4 && { status: 503 };
 
   expect((await runDownload(app)).state).toBe('ready');
 });
 
 test('waits while offline and resumes when the connection returns', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   await startPartialDownload(app);
 
   app.store.dispatch(setIsOnline(false));
@@ -197,7 +138,7 @@ test('waits while offline and resumes when the connection returns', async () => 
 });
 
 test('resumes when the connection returns before the download has stopped', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   await startPartialDownload(app);
 
   app.store.dispatch(setIsOnline(false));
@@ -208,7 +149,7 @@ test('resumes when the connection returns before the download has stopped', asyn
 });
 
 test('resumes after an unreachable server when the app returns to the foreground', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   app.server.respond = rejectConnection;
   expect((await runDownload(app)).failure).toBe('network');
 
@@ -221,11 +162,11 @@ test('resumes after an unreachable server when the app returns to the foreground
 });
 
 test('resumes after a restart without repeating saved batches', async () => {
-  const firstApp = await startProcess();
+  const firstApp = await startOfflineAreas();
   const { completedCount, tileCount } = await startPartialDownload(firstApp);
   jest.clearAllTimers();
 
-  const app = await startProcess({ backend: firstApp.backend });
+  const app = await startOfflineAreas({ backend: firstApp.backend });
   await jest.runAllTimersAsync();
 
   expect(completedCount).toBeGreaterThan(0);
@@ -235,18 +176,18 @@ test('resumes after a restart without repeating saved batches', async () => {
 });
 
 test('starts no download in a process that has no UI', async () => {
-  const firstApp = await startProcess();
+  const firstApp = await startOfflineAreas();
   await startPartialDownload(firstApp);
   jest.clearAllTimers();
 
-  const app = await startProcess({ backend: firstApp.backend, isForeground: false });
+  const app = await startOfflineAreas({ backend: firstApp.backend, isForeground: false });
   await jest.runAllTimersAsync();
 
   expect(app.server.urls).toEqual([]);
 });
 
 test('leaves no file after a download is cancelled', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   const area = await startPartialDownload(app);
 
   await Promise.all([app.deleteArea(area.id), jest.runAllTimersAsync()]);
@@ -257,7 +198,7 @@ test('leaves no file after a download is cancelled', async () => {
 });
 
 test('keeps the glyphs while another area remains', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   const area = await runDownload(app);
   await runDownload(app);
 
@@ -268,7 +209,7 @@ test('keeps the glyphs while another area remains', async () => {
 });
 
 test('refuses an oversized area before any request', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
 
   const creation = app.createArea({ ...AREA_FIELDS, bbox: [-126, 45, -120, 50], detail: 'high' });
 
@@ -282,7 +223,7 @@ test.each([
 ])(
   'stops at the %s when %s tiles are larger than estimated',
   async (failure, sourceId, maxBytes) => {
-    const app = await startProcess();
+    const app = await startOfflineAreas();
     const body = new Uint8Array(maxBytes / 50);
     body.set(getDefaultResponse(`/${sourceId}/`).body);
     app.server.respond = (url) => url.includes(`/${sourceId}/`) && { body };
@@ -295,7 +236,7 @@ test.each([
 );
 
 test('stops before the disk is full', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   await startPartialDownload(app);
 
   app.platform.files.getFreeBytes = async () => 100_000_000;
@@ -305,7 +246,7 @@ test('stops before the disk is full', async () => {
 });
 
 test('fails when writes are rejected, and completes on retry', async () => {
-  const app = await startProcess();
+  const app = await startOfflineAreas();
   const area = await startPartialDownload(app);
   const writeSpy = jest
     .spyOn(app.platform.files, 'writeFile')
@@ -326,7 +267,7 @@ test('fails when writes are rejected, and completes on retry', async () => {
 test('keeps and reports an area whose record is unreadable', async () => {
   const backend = createMemoryBackend([[getAreaRecordPath('damaged'), '{']]);
 
-  const app = await startProcess({ backend });
+  const app = await startOfflineAreas({ backend });
 
   expect(selectUnreadableAreaIds(app.store.getState())).toEqual(['damaged']);
   expect(app.listPaths('damaged')).toHaveLength(1);
@@ -335,7 +276,7 @@ test('keeps and reports an area whose record is unreadable', async () => {
 test('completes an interrupted deletion at the next launch', async () => {
   const backend = createMemoryBackend([['documents/offline/areas/orphan/topo/8/1/1', PNG_BYTES]]);
 
-  const app = await startProcess({ backend });
+  const app = await startOfflineAreas({ backend });
   await jest.runAllTimersAsync();
 
   expect(app.listPaths('orphan')).toEqual([]);

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { parseCoordinates } from '../../../geo/parseCoordinates.js';
 import { selectRecords } from '../../../tracks/librarySlice.js';
+import { filterRecords } from '../../../tracks/recordList.js';
 import { formatCoordinates } from '../../../ui/formatUnits.js';
-import { createNameSearch } from '../nameSearch.js';
 import { selectRecentPlaces } from '../searchSlice.js';
 
 const MAX_RECORD_COUNT = 8;
@@ -12,7 +12,6 @@ const MAX_RECORD_COUNT = 8;
 export function useLocalSearch(query) {
   const allRecords = useSelector(selectRecords);
   const allRecentPlaces = useSelector(selectRecentPlaces);
-  const findRecords = useMemo(() => createNameSearch(allRecords), [allRecords]);
 
   return useMemo(() => {
     const position = parseCoordinates(query);
@@ -22,8 +21,12 @@ export function useLocalSearch(query) {
         kind: 'coordinates',
         ...position,
       },
-      records: query ? findRecords(query).slice(0, MAX_RECORD_COUNT) : [],
-      recentPlaces: createNameSearch(allRecentPlaces)(query),
+      records: query
+        ? filterRecords(allRecords, { kind: 'all', query }).slice(0, MAX_RECORD_COUNT)
+        : [],
+      recentPlaces: allRecentPlaces.filter(({ name }) =>
+        name.toLowerCase().includes(query.toLowerCase()),
+      ),
     };
-  }, [query, findRecords, allRecentPlaces]);
+  }, [query, allRecords, allRecentPlaces]);
 }
