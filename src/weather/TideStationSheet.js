@@ -1,0 +1,12 @@
+import { MapSheet } from '../map/components/MapSheet.js';
+import { SheetHeader } from '../ui/Sheet.js';
+import { StationTides } from './components/StationTides.js';
+
+export function TideStationSheet({ station, onClose }) {
+  return (
+    <MapSheet onClose={onClose}>
+      <SheetHeader title={station.name} onAction={onClose} />
+      <StationTides station={station} />
+    </MapSheet>
+  );
+}

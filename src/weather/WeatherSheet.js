@@ -1,0 +1,35 @@
+import { MapSheet } from '../map/components/MapSheet.js';
+import { AppText } from '../ui/AppText.js';
+import { useNow } from '../ui/useNow.js';
+import { ForecastSection } from './components/ForecastSection.js';
+import { TideSection } from './components/TideSection.js';
+import { listActiveAlerts } from './forecast.js';
+import { useCenterWeather } from './hooks/useCenterWeather.js';
+
+const CREDITS_BY_PROVIDER = {
+  nws: 'Forecast by the National Weather Service.',
+  openMeteo: 'Weather data by Open-Meteo.com.',
+};
+
+function describeAlertCheck({ status, value }, nowMs) {
+  if (value === null) return 'Weather alerts are not available for this place.';
+  if (status === 'offline') return 'New weather alerts need a connection.';
+  const hasNone = status === 'ready' && listActiveAlerts(value, nowMs).length === 0;
+  return hasNone ? 'No active weather alerts.' : null;
+}
+
+export function WeatherSheet({ onClose }) {
+  const weather = useCenterWeather();
+  const nowMs = useNow(60_000);
+  const footnotes = [
+    describeAlertCheck(weather.alerts, nowMs),
+    CREDITS_BY_PROVIDER[weather.forecast.value?.provider],
+  ];
+  return (
+    <MapSheet maxHeightRatio={0.72} onClose={onClose}>
+      <ForecastSection {...weather} nowMs={nowMs} />
+      <TideSection />
+      <AppText variant="caption">{footnotes.filter(Boolean).join(' ')}</AppText>
+    </MapSheet>
+  );
+}

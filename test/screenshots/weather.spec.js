@@ -1,0 +1,95 @@
+import { expect, test } from '../browser/fixtures.js';
+
+const PORT_ALDER = { lat: 47.698556, lon: -123.427792 };
+
+const dispatchAction = (phone, type, payload) =>
+  phone.page.evaluate((action) => window.devControls.runtime.store.dispatch(action), {
+    type,
+    payload,
+  });
+
+const setScenario = (phone, serviceName, scenario) =>
+  phone.page.evaluate(
+    ([name, value]) => void (window.devControls.runtime.services[name].scenario = value),
+    [serviceName, scenario],
+  );
+
+const moveMap = (phone, center, zoom = 12) =>
+  dispatchAction(phone, 'map/moveCamera', { center, zoom });
+
+const showOverlay = (phone, id, defaultOpacity = 1) =>
+  dispatchAction(phone, 'layers/showOverlay', { id, defaultOpacity });
+
+test('weather sheet', async ({ launchPhone }) => {
+  const phone = await launchPhone();
+  const { page } = phone;
+  await moveMap(phone, { lat: 47.71, lon: -123.42 });
+  await expect(page.getByText(/° · Wind/)).toBeVisible();
+  await phone.saveScreenshot('weather-chip');
+  await page.getByRole('button', { name: /^Weather & tides/ }).click();
+  await expect(phone.getText('Tomorrow')).toBeVisible();
+  await phone.saveScreenshot('weather-sheet');
+  await page.getByText(/No active weather alerts/).scrollIntoViewIfNeeded();
+  await phone.getLabel('Tide curve for today and tomorrow').click();
+  await phone.saveScreenshot('weather-tide-cursor');
+
+  await setScenario(phone, 'weather', 'alerts');
+  await moveMap(phone, { lat: 41.7, lon: -87.6 });
+  await page.getByRole('button', { name: /High Wind Warning/ }).click();
+  await phone.saveScreenshot('weather-alerts');
+
+  await setScenario(phone, 'weather', 'unresponsive');
+  await setScenario(phone, 'tides', 'failing');
+  await moveMap(phone, { lat: 47.79, lon: -123.54 });
+  await expect(phone.getText('Could not load tides')).toBeVisible();
+  await phone.saveScreenshot('weather-loading-and-error');
+
+  await setScenario(phone, 'weather', 'noCoverage');
+  await moveMap(phone, { lat: 47, lon: -126 });
+  await expect(phone.getText('No forecast for this place')).toBeVisible();
+  await phone.saveScreenshot('weather-no-coverage');
+
+  await phone.setControls({ isOffline: true });
+  await moveMap(phone, { lat: 47.71, lon: -123.31 });
+  await expect(phone.getButton('Go to the nearest saved forecast')).toBeVisible();
+  await phone.saveScreenshot('weather-offline-empty');
+  await phone.pressButton('Go to the nearest saved forecast');
+  await expect(phone.getText('Port Alder')).toBeVisible();
+  await phone.saveScreenshot('weather-offline');
+});
+
+test('weather overlays', async ({ launchPhone }) => {
+  const phone = await launchPhone();
+  const { page } = phone;
+  await moveMap(phone, PORT_ALDER, 9.5);
+  await showOverlay(phone, 'radar', 0.6);
+  await showOverlay(phone, 'tideStations');
+  await showOverlay(phone, 'speedLimits');
+  await expect(phone.getButton('Play radar')).toBeVisible();
+  await phone.saveScreenshot('weather-radar');
+  await phone.setControls({ isOffline: true });
+  await phone.saveScreenshot('weather-radar-offline');
+  await phone.setControls({ isOffline: false });
+
+  const stationPoint = await page.evaluate(
+    ({ lat, lon }) => document.querySelector('.maplibregl-map').map.project([lon, lat]),
+    PORT_ALDER,
+  );
+  await page.mouse.click(stationPoint.x, stationPoint.y);
+  await expect(phone.getText('Tomorrow')).toBeVisible();
+  await phone.saveScreenshot('weather-tide-station');
+  await phone.pressButton('Done');
+
+  await dispatchAction(phone, 'map/openSheet', { name: 'layers' });
+  await phone.getLabel('Tide stations opacity').scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('weather-layers');
+  await phone.pressButton('Done');
+
+  await phone.setControls({ path: 'road' });
+  await phone.skipSeconds(60);
+  await dispatchAction(phone, 'map/setIsFollowingUser', true);
+  await expect(page.getByRole('img', { name: /^Speed limit \d/ })).toBeVisible();
+  await phone.saveScreenshot('weather-speed-limits');
+  await page.getByRole('button', { name: /^Record/ }).click();
+  await phone.saveScreenshot('weather-while-recording');
+});
