@@ -32,6 +32,8 @@ module.exports = {
     ],
   },
   plugins: [
+    './plugins/withoutUnusedCapabilities.js',
+    './plugins/withOfflineBackupExclusion.js',
     '@maplibre/maplibre-react-native',
     'expo-font',
     'expo-image',

@@ -74,7 +74,14 @@ module.exports = [
     rules: { 'no-restricted-imports': ['error', { patterns: DEVICE_LIBRARIES }] },
   },
   {
-    files: ['**/*.mjs', '*.config.js', '**/metro.config.js', 'functions/**', ...TEST_FILES],
+    files: [
+      '**/*.mjs',
+      '*.config.js',
+      '**/metro.config.js',
+      'functions/**',
+      'plugins/**',
+      ...TEST_FILES,
+    ],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   { files: ['**/*.mjs'], rules: { 'no-console': 'off' } },
