@@ -48,7 +48,7 @@ export function CurrentStats({ hour, timeZone, position, nowMs }) {
       />
       <Stat
         isSmall
-        label={hour.condition === 'snow' ? 'Snow' : 'Rain'}
+        label={hour.condition === 'snow' ? 'Snow chance' : 'Rain chance'}
         value={formatPercent(hour.precipitationPercent)}
       />
       {listNextSunEvents(position, nowMs).map(({ name, timeMs }) => (

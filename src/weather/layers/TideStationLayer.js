@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { LayerGroup } from '../../map/layers/LayerGroup.js';
-import { openSheet } from '../../map/mapSlice.js';
+import { moveCamera, openSheet } from '../../map/mapSlice.js';
 import { useTideStations } from '../hooks/useTideStations.js';
 import { createStationGroups, createStationSource } from './overlayGroups.js';
 
@@ -13,6 +13,7 @@ export function TideStationLayer({ opacity }) {
   const openStation = useCallback(
     ({ id }) => {
       const station = stations.find((other) => other.id === id);
+      dispatch(moveCamera({ center: { lat: station.lat, lon: station.lon } }));
       dispatch(openSheet({ name: 'tideStation', params: { station } }));
     },
     [dispatch, stations],
