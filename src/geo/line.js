@@ -2,7 +2,10 @@ import simplify from 'simplify-js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from './distance.js';
 
 // Douglas-Peucker is quadratic in the worst case; a fixed block size keeps the total cost linear.
-const SIMPLIFY_BLOCK_SIZE = 1000;
+const SIMPLIFY_BLOCK_SIZE = 250;
+// A line with more points than this per kept point is thinned before it is simplified.
+const MAX_CANDIDATES_PER_POINT = 4;
+const MIN_CANDIDATE_COUNT = 1000;
 
 /** Groups consecutive points with the same `segment`. */
 export function splitSegments(points) {
@@ -41,9 +44,19 @@ export function simplifyLine(points, toleranceM) {
   return keptPoints;
 }
 
+/** Keeps evenly spaced points, about `maxPointCount` of them, and both ends of every segment. */
+function thinLine(points, maxPointCount) {
+  const stride = Math.ceil(points.length / maxPointCount);
+  if (stride <= 1) return points;
+  return splitSegments(points).flatMap((segment) =>
+    segment.filter((_, index) => index % stride === 0 || index === segment.length - 1),
+  );
+}
+
 /** Simplifies until `maxPointCount` points remain, or only the ends of segments and blocks do. */
 export function reduceLine(points, maxPointCount) {
-  let reducedPoints = points;
+  const candidateCount = Math.max(MIN_CANDIDATE_COUNT, maxPointCount * MAX_CANDIDATES_PER_POINT);
+  let reducedPoints = thinLine(points, candidateCount);
   for (
     let toleranceM = 2;
     reducedPoints.length > maxPointCount && toleranceM < METRES_PER_DEGREE * 10;

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { colors } from '../ui/theme.js';
 import { normalizeFix } from './normalizeFix.js';
 
@@ -33,7 +34,14 @@ export const location = {
   },
 
   requestForegroundPermission: () => Location.requestForegroundPermissionsAsync(),
-  requestBackgroundPermission: () => Location.requestBackgroundPermissionsAsync(),
+
+  async requestBackgroundPermission() {
+    const { granted } = await Location.requestBackgroundPermissionsAsync();
+    // From Android 13, the foreground service's notification is hidden without this permission.
+    if (granted && Platform.OS === 'android' && Platform.Version >= 33) {
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    }
+  },
 
   /** Foreground updates. Resolves with the function that stops them. */
   async watchPosition(profile, { receiveFixes, reportError }) {

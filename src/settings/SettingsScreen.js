@@ -1,5 +1,8 @@
 import { useDispatch } from 'react-redux';
 import { setUnits } from '../core/settingsSlice.js';
+import { ListCard } from '../ui/Card.js';
+import { ListRow } from '../ui/ListRow.js';
+import { useRuntime } from '../ui/runtimeContext.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 import { SegmentedControl } from '../ui/SegmentedControl.js';
@@ -12,6 +15,7 @@ const UNIT_OPTIONS = [
 ];
 
 export function SettingsScreen() {
+  const { navigator, platform } = useRuntime();
   const dispatch = useDispatch();
   const units = useUnits();
   return (
@@ -26,6 +30,15 @@ export function SettingsScreen() {
       />
       <Slot name="settingsSections" />
       <Slot name="settingsFooter" />
+      <SectionHeader title="About" />
+      <ListCard>
+        <ListRow
+          icon="information-outline"
+          title="About Headland"
+          subtitle={`Version ${platform.device.appVersion} · Privacy, credits and licences`}
+          onPress={() => navigator.openScreen('About')}
+        />
+      </ListCard>
     </Screen>
   );
 }

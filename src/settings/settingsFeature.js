@@ -1,4 +1,5 @@
 import { selectUnits, settingsSlice, setUnits } from '../core/settingsSlice.js';
+import { AboutScreen } from './AboutScreen.js';
 import { SettingsScreen } from './SettingsScreen.js';
 
 function createUnitsDefault({ store, platform }) {
@@ -13,5 +14,8 @@ export const settingsFeature = {
   slices: [settingsSlice],
   persistedState: [{ slice: settingsSlice, formatVersion: 1, fields: ['units'] }],
   createControllers: (runtime) => ({ unitsDefault: createUnitsDefault(runtime) }),
-  screens: { Settings: { component: SettingsScreen, tab: 'Settings' } },
+  screens: {
+    Settings: { component: SettingsScreen, tab: 'Settings' },
+    About: { component: AboutScreen, tab: 'Settings' },
+  },
 };

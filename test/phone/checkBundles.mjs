@@ -16,11 +16,25 @@ function listBundleSources(platformName) {
 
 export function checkBundles() {
   // The Hermes compiler has no build for Linux on Arm.
-  const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  runExpo(['export', '--platform=ios', '--platform=android', '--source-maps', `--output-dir=${OUTPUT_DIRECTORY}`, ...bytecodeFlags]);
+  const bytecodeFlags =
+    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  runExpo([
+    'export',
+    '--platform=ios',
+    '--platform=android',
+    '--source-maps',
+    `--output-dir=${OUTPUT_DIRECTORY}`,
+    ...bytecodeFlags,
+  ]);
   for (const platformName of ['ios', 'android']) {
     const sources = listBundleSources(platformName);
-    assert.ok(sources.includes('/src/platform/location.js'), `${platformName} bundle lacks src/platform`);
-    assert.deepEqual(sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)), []);
+    assert.ok(
+      sources.includes('/src/platform/location.js'),
+      `${platformName} bundle lacks src/platform`,
+    );
+    assert.deepEqual(
+      sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
+      [],
+    );
   }
 }
