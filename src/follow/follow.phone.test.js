@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeClock } from '../../test/fakes/fakePlatform.js';
 import { createTestRuntime } from '../../test/helpers/createTestRuntime.js';
 import { createFix, createWalk, ORIGIN, START_MS } from '../../test/helpers/fixtures.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
+import { setUser } from '../account/accountSlice.js';
 import { selectNotice } from '../core/noticeSlice.js';
 import { offsetPosition } from '../geo/distance.js';
-import { createFakeClock } from '../../test/fakes/fakePlatform.js';
 import { selectRecording } from '../recording/recordingSlice.js';
 import { selectFollowStatus, selectIsFollowing, setIsMuted } from './followSlice.js';
 
@@ -130,6 +131,16 @@ describe('controller', () => {
 
     expect(selectIsFollowing((await restartProcess(runtime)).store.getState())).toBe(false);
     expect(await runtime.platform.files.listDirectory('documents/follow')).toEqual([]);
+  });
+
+  test('ends when the user signs out', async () => {
+    const runtime = await startFollowing();
+    runtime.store.dispatch(setUser({ uid: 'alice' }));
+    expect(selectIsFollowing(runtime.store.getState())).toBe(true);
+
+    runtime.store.dispatch(setUser(null));
+
+    await waitFor(() => expect(selectIsFollowing(runtime.store.getState())).toBe(false));
   });
 
   test('reports a session whose line is unreadable', async () => {

@@ -79,11 +79,7 @@ export function PlannerSheet({ onClose }) {
 
   return (
     <>
-      <MapSheet
-        maxHeightRatio={0.6}
-        onClose={onClose}
-        onBack={stopIndex === null ? onClose : clearSelection}
-      >
+      <MapSheet onClose={onClose} onBack={stopIndex === null ? onClose : clearSelection}>
         {stopIndex === null ? (
           <DraftOverview draft={draft} onImport={startImport} onSave={() => setIsNaming(true)} />
         ) : (

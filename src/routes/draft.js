@@ -116,6 +116,13 @@ export function updateLeg(draft, legId, changes) {
   return { ...draft, legs };
 }
 
+/** Makes a leg a straight line with the reason that routing failed. */
+export function applyFailure(draft, legIndex, failure) {
+  const points = draft.stops.slice(legIndex, legIndex + 2).map(toPoint);
+  const leg = createLeg(draft.legs[legIndex].mode, points, { failure });
+  return { ...draft, legs: spliceList(draft.legs, legIndex, 1, leg) };
+}
+
 /**
  * Gives a leg the path that the routing service found. A stop snaps to the path unless it has a
  * label or its other leg is already fixed; then a straight piece joins the two.

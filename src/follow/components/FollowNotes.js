@@ -49,7 +49,7 @@ export function ScreenOnNote() {
       <IconLabel
         icon="bell-off-outline"
         iconColor={colors.warning}
-        label={`Warnings work only with the screen on. ${remedy} to change this.`}
+        label={`Warnings work only with the screen on. ${remedy}.`}
         style={layoutStyles.fill}
       />
       <AppText variant="label" color={colors.primaryText}>

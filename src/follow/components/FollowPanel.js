@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../ui/AppText.js';
 import { Button } from '../../ui/Button.js';
@@ -58,7 +58,7 @@ function GuidancePanel({ session, isCompact, onReverse, onEnd }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <View>
+      <View style={!isCompact && styles.spaced}>
         <Row gap={spacing.xs}>
           <AppText role="heading" variant="rowTitle" numberOfLines={1} style={layoutStyles.fill}>
             {session.name}
@@ -72,7 +72,7 @@ function GuidancePanel({ session, isCompact, onReverse, onEnd }) {
             onPress={() => setIsConfirming(true)}
           />
         </Row>
-        <View style={{ gap: isCompact ? spacing.sm : spacing.md }}>
+        <View style={styles.spaced}>
           <FollowProgress lengthM={session.lengthM} isCompact={isCompact} />
         </View>
       </View>
@@ -141,3 +141,5 @@ export function FollowPanel({ isCompact }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ spaced: { gap: spacing.sm } });

@@ -12,7 +12,7 @@ import { useAction } from '../../ui/useAction.js';
 
 const MIN_LENGTH_M = 20;
 const NEARBY_DISTANCE_M = 1000;
-const GUIDANCE_ZOOM = 14.5;
+const GUIDANCE_ZOOM = 14;
 
 /** Centres the map on a user who is near the line, and otherwise shows the whole line. */
 function showLine(runtime, points) {

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { GUEST_OWNER_ID, selectOwnerId } from '../../account/accountSlice.js';
 import { selectIsForeground } from '../../core/deviceSlice.js';
 import { showErrorNotice } from '../../core/noticeSlice.js';
 import { observeStore } from '../../core/observeStore.js';
@@ -117,10 +118,16 @@ export function createFollowController(runtime) {
       .at(-1);
     if (!status) return;
     store.dispatch(setStatus(status));
-    await announcer.announceChange(selectFollowStatus(state), status);
-    // The system can suspend the process once the location task has stopped or returned.
-    if (selectCheckpoint(store.getState()) !== selectCheckpoint(state)) await flushState();
-    if (status.hasArrived) await updateDemand();
+    const hasNewCheckpoint = selectCheckpoint(store.getState()) !== selectCheckpoint(state);
+    try {
+      // The system can suspend the process once the location task has returned or stopped.
+      await Promise.all([
+        announcer.announceChange(selectFollowStatus(state), status),
+        hasNewCheckpoint && flushState(),
+      ]);
+    } finally {
+      if (status.hasArrived) await updateDemand();
+    }
   }
 
   return {
@@ -128,6 +135,12 @@ export function createFollowController(runtime) {
       location.addFixListener(receiveFixes);
       observeStore(store, selectIsForeground, (isForeground) => {
         if (isForeground && guidance) refreshNotificationPermission().catch(console.warn);
+      });
+      // The next account must not see a line of the previous one.
+      observeStore(store, selectOwnerId, (ownerId, previousOwnerId) => {
+        if (guidance && previousOwnerId !== GUEST_OWNER_ID) {
+          enqueueChange(endFollowing).catch(console.warn);
+        }
       });
       const session = selectSession(store.getState());
       if (session) await restoreSession(session);

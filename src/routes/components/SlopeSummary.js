@@ -1,8 +1,13 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SLOPE_BANDS } from '../../terrain/slopeBands.js';
+import { AppText } from '../../ui/AppText.js';
 import { formatDistance } from '../../ui/formatUnits.js';
+import { Icon } from '../../ui/Icon.js';
 import { IconLabel } from '../../ui/IconLabel.js';
+import { layoutStyles, Row } from '../../ui/Row.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.js';
 import { useUnits } from '../../ui/useUnits.js';
 
 // Most slab avalanches start on slopes of 30° or more.
@@ -25,25 +30,41 @@ function describeSlopes(steepLengthM, hasUnknown, units) {
   return hasUnknown ? `${text}; part is unknown` : text;
 }
 
-/** A strip of the slope bands along the route, aligned with the profile, and their total. */
+function BandTotals({ stretches }) {
+  const units = useUnits();
+  return (
+    <>
+      <Row>
+        {SLOPE_BANDS.map(({ label }, index) => {
+          const lengthM = sumLengthsM(stretches.filter(({ bandIndex }) => bandIndex === index));
+          return (
+            <View key={label} style={[styles.band, { borderLeftColor: colors.slopeBands[index] }]}>
+              <AppText variant="label">{formatDistance(lengthM, units)}</AppText>
+              <AppText variant="caption">{label}</AppText>
+            </View>
+          );
+        })}
+      </Row>
+      <AppText variant="caption">For planning only. Slopes above you are not counted.</AppText>
+    </>
+  );
+}
+
+/** A strip of the slope bands along the route, aligned with the profile. A press lists the bands. */
 export function SlopeSummary({ stretches }) {
   const units = useUnits();
+  const [isExpanded, setIsExpanded] = useState(false);
   const hasUnknown = stretches.some(({ bandIndex }) => bandIndex === null);
   const steepLengthM = sumLengthsM(
     stretches.filter(({ bandIndex }) => bandIndex >= STEEP_BAND_INDEX),
   );
-  const bandTexts = SLOPE_BANDS.map(({ label }, index) => {
-    const lengthM = sumLengthsM(stretches.filter(({ bandIndex }) => bandIndex === index));
-    return `${label}: ${formatDistance(lengthM, units)}`;
-  });
   return (
-    <View style={styles.summary}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Slopes crossed, for planning only. ${bandTexts.join(', ')}`}
-        style={styles.strip}
-      >
+    <Touchable
+      aria-expanded={isExpanded}
+      style={styles.summary}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <View style={styles.strip}>
         {stretches.map(({ bandIndex, lengthM }, index) => (
           <View
             key={index}
@@ -51,16 +72,27 @@ export function SlopeSummary({ stretches }) {
           />
         ))}
       </View>
-      <IconLabel
-        icon="angle-acute"
-        iconColor={steepLengthM > 0 ? colors.slopeBands[STEEP_BAND_INDEX] : colors.mutedText}
-        label={describeSlopes(steepLengthM, hasUnknown, units)}
-      />
-    </View>
+      <Row>
+        <IconLabel
+          icon="angle-acute"
+          iconColor={steepLengthM > 0 ? colors.slopeBands[STEEP_BAND_INDEX] : colors.mutedText}
+          label={describeSlopes(steepLengthM, hasUnknown, units)}
+          style={layoutStyles.fill}
+        />
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          color={colors.mutedText}
+        />
+      </Row>
+      {isExpanded && <BandTotals stretches={stretches} />}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
+  // The padding completes a 44-point target inside the gaps around it.
+  summary: { gap: spacing.sm, paddingVertical: 6, marginVertical: -6 },
   strip: { height: 6, flexDirection: 'row', overflow: 'hidden', borderRadius: radii.round },
+  band: { flex: 1, paddingLeft: spacing.sm, borderLeftWidth: 4 },
 });

@@ -1,6 +1,6 @@
 import { selectIsOnline } from '../../core/deviceSlice.js';
 import { observeStore } from '../../core/observeStore.js';
-import { applyPath, updateLeg } from '../draft.js';
+import { applyFailure, applyPath, updateLeg } from '../draft.js';
 import { selectDraft, updateDraft } from '../plannerSlice.js';
 import { readLegTerrain } from './readLegTerrain.js';
 import { RoutingError } from './routingError.js';
@@ -41,7 +41,7 @@ export function startLegResolver(runtime) {
 
   async function routeLeg(leg, signal) {
     const createFailure = (failure) => (draft) =>
-      updateLeg(draft, leg.id, { status: 'measuring', failure });
+      applyFailure(draft, draft.legs.indexOf(leg), failure);
     const obstacle = getRoutingObstacle(store.getState(), services);
     if (obstacle) return createFailure(obstacle);
     const { stops, legs } = selectDraft(store.getState());
