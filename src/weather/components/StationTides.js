@@ -87,7 +87,12 @@ export const StationTides = memo(function StationTides({ station }) {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.xs },
   days: { flexDirection: 'row', gap: spacing.xl },
-  datum: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  datum: {
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

@@ -7,12 +7,13 @@ import { formatTideHeight } from '../formatWeather.js';
 import { CURVE_STEP_MS, getTideAt } from '../tideCurve.js';
 import { formatZonedTime } from '../zonedTime.js';
 
-const CHART_HEIGHT = 140;
+const CHART_HEIGHT = 152;
 const LABEL_WIDTH = 60;
 const LABEL_HEIGHT = 16;
 const LABEL_GAP = 6;
-// The share of the curve's range that is left free above and below it for labels.
-const MARGIN_RATIO = 0.25;
+// Shares of the curve's range that are left free for labels, and above them for the tooltip.
+const TOP_MARGIN_RATIO = 0.42;
+const BOTTOM_MARGIN_RATIO = 0.25;
 const MIN_RANGE_M = 0.1;
 
 /** `heightsM` is the curve over `range`, which is today and tomorrow at the station. */
@@ -20,7 +21,7 @@ export function TideChart({ heightsM, extremes, range, timeZone, nowMs }) {
   const units = useUnits();
   const lowestM = Math.min(...heightsM);
   const highestM = Math.max(...heightsM);
-  const marginM = Math.max(MIN_RANGE_M, highestM - lowestM) * MARGIN_RATIO;
+  const heightRangeM = Math.max(MIN_RANGE_M, highestM - lowestM);
 
   function renderOverlay({ getX, getY, width }) {
     const getTimeX = (timeMs) => getX((timeMs - range.startMs) / CURVE_STEP_MS);
@@ -59,8 +60,8 @@ export function TideChart({ heightsM, extremes, range, timeZone, nowMs }) {
     <AreaChart
       label="Tide curve for today and tomorrow"
       values={heightsM}
-      minValue={lowestM - marginM}
-      maxValue={highestM + marginM}
+      minValue={lowestM - heightRangeM * BOTTOM_MARGIN_RATIO}
+      maxValue={highestM + heightRangeM * TOP_MARGIN_RATIO}
       height={CHART_HEIGHT}
       color={colors.primaryText}
       formatCursor={formatCursor}
