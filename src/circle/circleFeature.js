@@ -1,3 +1,34 @@
 import { CircleScreen } from './CircleScreen.js';
+import { circlePersistence, circleSlice } from './circleSlice.js';
+import { InviteScreen } from './InviteScreen.js';
+import { CircleLayer } from './layers/CircleLayer.js';
+import { MemberScreen } from './MemberScreen.js';
+import { createCircleBackend } from './services/circleBackend.js';
+import { createCircleObserver } from './services/circleObserver.js';
+import { createSharingController } from './services/sharingController.js';
 
-export const circleFeature = { screens: { Circle: { component: CircleScreen, tab: 'Circle' } } };
+function createControllers(runtime) {
+  if (!runtime.firebase) return {};
+  const backend = createCircleBackend(runtime.firebase);
+  return {
+    circleObserver: createCircleObserver(runtime, backend),
+    circleSharing: createSharingController(runtime, backend),
+  };
+}
+
+export const circleFeature = {
+  slices: [circleSlice],
+  persistedState: [circlePersistence],
+  createControllers,
+  screens: {
+    Circle: { component: CircleScreen, tab: 'Circle' },
+    Invite: { component: InviteScreen, tab: 'Circle' },
+    // It opens from the map too, and Back returns there.
+    Member: { component: MemberScreen },
+  },
+  slots: { mapLayers: [CircleLayer] },
+  links: {
+    circle: ({ navigator }, userId) =>
+      userId ? navigator.openScreen('Member', { userId }) : navigator.openScreen('Circle'),
+  },
+};

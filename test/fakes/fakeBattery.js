@@ -1,3 +1,3 @@
 export function createFakeBattery() {
-  return {};
+  return { getLevelPercent: async () => 76 };
 }

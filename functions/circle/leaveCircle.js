@@ -1,0 +1,13 @@
+import { object } from 'yup';
+import { firestore } from '../shared/admin.js';
+import { defineUserFunction } from '../shared/callable.js';
+import { documentIdSchema } from './circleSchemas.js';
+import { deleteMembership, getMemberCircle } from './membership.js';
+
+export const leaveCircle = defineUserFunction(
+  object({ circleId: documentIdSchema.required() }),
+  ({ userId, data: { circleId } }) =>
+    firestore.runTransaction(async (transaction) => {
+      deleteMembership(transaction, await getMemberCircle(transaction, circleId, userId), userId);
+    }),
+);

@@ -1,0 +1,14 @@
+import { object } from 'yup';
+import { firestore } from '../shared/admin.js';
+import { defineUserFunction } from '../shared/callable.js';
+import { circleNameSchema, documentIdSchema } from './circleSchemas.js';
+import { getOwnedCircle } from './membership.js';
+
+export const renameCircle = defineUserFunction(
+  object({ circleId: documentIdSchema.required(), name: circleNameSchema }),
+  ({ userId, data: { circleId, name } }) =>
+    firestore.runTransaction(async (transaction) => {
+      const circle = await getOwnedCircle(transaction, circleId, userId);
+      transaction.update(circle.ref, { name });
+    }),
+);
