@@ -56,6 +56,6 @@ test('layers', async ({ launchPhone }) => {
   await phone.saveScreenshot('layers-topo');
   await phone.setControls({ isOffline: true });
   await chooseLayers(phone, 'Topo', 'Slope angle');
-  await expect(phone.getText('Slope is unknown in hatched areas')).toBeVisible();
+  await expect(phone.getText('No slope data in hatched areas')).toBeVisible();
   await phone.saveScreenshot('layers-offline');
 });

@@ -38,7 +38,7 @@ export function MapAttribution() {
       <Touchable aria-label="Map credits" style={styles.target} onPress={() => setIsOpen(true)}>
         <View style={styles.label}>
           <AppText variant="caption" color={colors.darkText} allowFontScaling={false}>
-            {[...shortNames].join(' ')}
+            {[...shortNames].sort().join(' ')}
           </AppText>
         </View>
       </Touchable>

@@ -13,7 +13,7 @@ const RASTER_LEVELS = {
 };
 
 /** The hillshade opacity that is part of the Outdoor style. */
-export const OUTDOOR_RELIEF_OPACITY = 0.33;
+export const OUTDOOR_RELIEF_OPACITY = 0.38;
 
 /** Converts a resolved tile source to its style-spec form. */
 export function createStyleSource({ type, url, minZoom, maxZoom }) {

@@ -30,7 +30,7 @@ function createZoomNotice(tileSources, layer, { center }) {
   return {
     icon: 'magnify-plus-outline',
     message: `Zoom in to see ${layer.title}`,
-    actionLabel: 'Zoom in',
+    actionLabel: 'Zoom',
     action: moveCamera({ center, zoom: getMinMapZoom(layer, source) + ZOOM_MARGIN }),
   };
 }
@@ -45,7 +45,7 @@ function selectLayerNotice(state, tileSources, layer, replacement) {
     case 'coverage':
       return {
         icon: 'map-marker-off-outline',
-        message: `No ${layer.title} coverage here${suffix}`,
+        message: `No ${layer.title} data here${suffix}`,
       };
     case 'zoom':
       return createZoomNotice(tileSources, layer, camera);
@@ -59,7 +59,7 @@ function selectLayerNotice(state, tileSources, layer, replacement) {
 
 const SLOPE_FAILURE_NOTICE = {
   icon: 'texture-box',
-  message: 'Slope is unknown in hatched areas',
+  message: 'No slope data in hatched areas',
   actionLabel: 'Retry',
   action: retrySlopeTiles(),
 };

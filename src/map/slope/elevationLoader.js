@@ -6,30 +6,18 @@ import { decodeElevationTile } from '../../terrain/decodeElevationTile.js';
 import { resolveTileSource } from '../catalog/layerCatalog.js';
 
 // A decoded tile takes 256 KB.
-const MAX_CACHED_GRID_COUNT = 64;
+const MAX_CACHED_GRID_COUNT = 48;
 const MAX_CONCURRENT_LOAD_COUNT = 4;
 
-/**
- * Returns `loadGrid(tile, signal)`, which resolves with a tile's elevations from memory, an offline
- * area or the network, in that order. It resolves with null when the tile is unavailable, or when
- * `signal` aborts before the load starts. `runTask` schedules the decoding.
- */
-export function createElevationLoader(runtime, runTask) {
+/** Returns a cached `loadGrid(tile, signal)` over `readBytes(tile)`, which may resolve with null. */
+function createGridLoader(readBytes, runTask) {
   const gridsByKey = lru(MAX_CACHED_GRID_COUNT);
   const loadsByKey = new Map();
   const limitLoads = pLimit(MAX_CONCURRENT_LOAD_COUNT);
 
-  async function downloadTile(tile) {
-    const { url } = resolveTileSource(runtime.tileSources, 'elevation');
-    if (!url || !selectIsOnline(runtime.store.getState())) return null;
-    const { body } = await runtime.requestHttp(expandTileUrl(url, tile), { responseType: 'bytes' });
-    return body;
-  }
-
   async function readGrid(tile, key) {
     try {
-      const bytes =
-        (await runtime.offlineTiles.readTile('elevation', tile)) ?? (await downloadTile(tile));
+      const bytes = await readBytes(tile);
       if (!bytes) return null;
       const grid = await runTask(() => decodeElevationTile(bytes));
       gridsByKey.set(key, grid);
@@ -52,5 +40,29 @@ export function createElevationLoader(runtime, runTask) {
     return (
       findGrid() ?? limitLoads(() => findGrid() ?? (signal?.aborted ? null : startLoad(tile, key)))
     );
+  };
+}
+
+/**
+ * Returns `loadStoredGrid(tile, signal)`, which reads offline areas, and `loadGrid(tile, signal)`,
+ * which then tries the network. Both resolve with a tile's elevations, or with null when the tile
+ * is unavailable or `signal` aborts before the load starts. `runTask` schedules the decoding.
+ */
+export function createElevationLoader(runtime, runTask) {
+  async function downloadTile(tile) {
+    const { url } = resolveTileSource(runtime.tileSources, 'elevation');
+    if (!url || !selectIsOnline(runtime.store.getState())) return null;
+    const { body } = await runtime.requestHttp(expandTileUrl(url, tile), { responseType: 'bytes' });
+    return body;
+  }
+
+  // Separate loaders, so that a stored tile never queues behind a slow request.
+  const readStoredTile = (tile) => runtime.offlineTiles.readTile('elevation', tile);
+  const loadStoredGrid = createGridLoader(readStoredTile, runTask);
+  const loadRemoteGrid = createGridLoader(downloadTile, runTask);
+  return {
+    loadStoredGrid,
+    loadGrid: async (tile, signal) =>
+      (await loadStoredGrid(tile, signal)) ?? loadRemoteGrid(tile, signal),
   };
 }

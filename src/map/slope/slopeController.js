@@ -46,30 +46,41 @@ export function createSlopeController(runtime) {
   const { store } = runtime;
   let abortController = new AbortController();
 
-  async function loadTile(tile, signal) {
-    const key = getTileKey(tile);
-    if (signal.aborted) return;
-    const image = await runtime.terrain.loadSlopeImage(tile, signal).catch((error) => {
-      console.warn(`Slope image ${key} could not be stored`, error);
-      return null;
-    });
-    if (!signal.aborted) store.dispatch(finishSlopeTile({ key, image }));
+  /** Calls `loadImage` for each of `tiles` that has no complete image, and `onLoad` with the result. */
+  function loadImages(tiles, loadImage, signal, onLoad) {
+    const completeKeys = selectSlopeEntries(store.getState())
+      .filter(({ isComplete }) => isComplete)
+      .map(({ key }) => key);
+    const limitLoads = pLimit(MAX_CONCURRENT_TILE_COUNT);
+
+    async function loadTile(tile) {
+      const key = getTileKey(tile);
+      if (signal.aborted || completeKeys.includes(key)) return;
+      const image = await loadImage(tile, signal).catch((error) => {
+        console.warn(`Slope image ${key} could not be stored`, error);
+        return null;
+      });
+      if (!signal.aborted) onLoad({ key, image });
+    }
+
+    return Promise.all(tiles.map((tile) => limitLoads(loadTile, tile)));
   }
 
-  function restartLoading() {
+  async function restartLoading() {
     abortController.abort();
     abortController = new AbortController();
     const { signal } = abortController;
     const state = store.getState();
     const tiles = sortByDistance(selectVisibleTiles(state), selectCamera(state).center);
-    const entries = selectSlopeEntries(state);
-    if (!selectIsForeground(state) || tiles.length + entries.length === 0) return;
+    if (!selectIsForeground(state) || tiles.length + selectSlopeEntries(state).length === 0) return;
     store.dispatch(setVisibleSlopeTiles(tiles));
-    const completeKeys = entries.filter(({ isComplete }) => isComplete).map(({ key }) => key);
-    const limitLoads = pLimit(MAX_CONCURRENT_TILE_COUNT);
-    for (const tile of tiles) {
-      if (!completeKeys.includes(getTileKey(tile))) limitLoads(() => loadTile(tile, signal));
-    }
+    const { loadSlopeImage, loadStoredSlopeImage } = runtime.terrain;
+    const finishTile = (result) => store.dispatch(finishSlopeTile(result));
+    // Everything on the phone is drawn first, so that a poor signal cannot delay it.
+    await loadImages(tiles, loadStoredSlopeImage, signal, (result) => {
+      if (result.image) finishTile(result);
+    });
+    await loadImages(tiles, loadSlopeImage, signal, finishTile);
   }
 
   return {

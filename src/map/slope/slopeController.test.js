@@ -130,6 +130,20 @@ test('prefers the tiles of an offline area to the network', async () => {
   expect(runtime.requestHttp).not.toHaveBeenCalled();
 });
 
+test('draws a stored tile while the requests for its adjacent tiles hang', async () => {
+  const runtime = startRuntime();
+  runtime.offlineTiles.readTile = async (sourceId, { x }) =>
+    x === SAMPLE_TILE.x ? TILE_PNG : null;
+  runtime.requestHttp.mockImplementation(() => new Promise(() => {}));
+
+  showTile(runtime);
+
+  expect(await waitForEntries(runtime)).toMatchObject([{ status: 'ready', isComplete: false }]);
+  expect(await runtime.terrain.readSlopes([getPixelPosition(9, 9)])).toEqual([
+    expect.closeTo(38, 0),
+  ]);
+});
+
 test('does not compute a tile that left the view', async () => {
   const backend = createMemoryBackend();
   const runtime = startRuntime({ backend });

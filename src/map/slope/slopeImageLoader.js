@@ -13,11 +13,11 @@ const getImagePath = ({ x, y }, isComplete) =>
   `${CACHE_DIRECTORY}/${x}-${y}${isComplete ? '' : '-partial'}.png`;
 
 /**
- * Returns `loadSlopeImage(tile, signal)`, which resolves with `{ path, isComplete }`, or with null
+ * Returns `loadImage(tile, loadGrid, signal)`, which resolves with `{ path, isComplete }`, or with null
  * when the tile's elevations are unavailable or `signal` aborts. An image is incomplete when an
  * adjacent tile was unavailable; only complete images are reused.
  */
-export function createSlopeImageLoader({ files, loadGrid, runTask }) {
+export function createSlopeImageLoader(files, runTask) {
   const writesByKey = new Map();
   let cacheCleanup;
 
@@ -26,7 +26,7 @@ export function createSlopeImageLoader({ files, loadGrid, runTask }) {
     if (fileNames.length > MAX_CACHED_IMAGE_COUNT) await files.deleteDirectory(CACHE_DIRECTORY);
   }
 
-  function loadSurroundingGrids({ z, x, y }, signal) {
+  function loadSurroundingGrids({ z, x, y }, loadGrid, signal) {
     const tiles = OFFSETS.flatMap((rowOffset) =>
       OFFSETS.map((columnOffset) => ({ z, x: wrapColumn(x + columnOffset, z), y: y + rowOffset })),
     );
@@ -41,7 +41,7 @@ export function createSlopeImageLoader({ files, loadGrid, runTask }) {
     return { path, isComplete };
   }
 
-  return async function loadSlopeImage(tile, signal) {
+  return async function loadImage(tile, loadGrid, signal) {
     cacheCleanup ??= clearFullCache().catch((error) =>
       console.warn(`Clearing ${CACHE_DIRECTORY} failed`, error),
     );
@@ -51,7 +51,7 @@ export function createSlopeImageLoader({ files, loadGrid, runTask }) {
     const path = getImagePath(tile, true);
     if (await files.hasFile(path)) return { path, isComplete: true };
     if (!(await loadGrid(tile, signal))) return null;
-    const grids = await loadSurroundingGrids(tile, signal);
+    const grids = await loadSurroundingGrids(tile, loadGrid, signal);
     if (signal.aborted) return null;
     const write = writeImage(tile, grids).finally(() => writesByKey.delete(key));
     writesByKey.set(key, write);

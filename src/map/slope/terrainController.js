@@ -20,7 +20,8 @@ function createTaskRunner() {
  */
 export function createTerrainController(runtime) {
   const runTask = createTaskRunner();
-  const loadGrid = createElevationLoader(runtime, runTask);
+  const { loadGrid, loadStoredGrid } = createElevationLoader(runtime, runTask);
+  const loadImage = createSlopeImageLoader(runtime.platform.files, runTask);
   const source = resolveTileSource(runtime.tileSources, 'elevation');
 
   return {
@@ -32,6 +33,9 @@ export function createTerrainController(runtime) {
     readSlopes: (positions, { signal } = {}) =>
       sampleSlopes(positions, (tile) => loadGrid(tile, signal)),
 
-    loadSlopeImage: createSlopeImageLoader({ files: runtime.platform.files, loadGrid, runTask }),
+    loadSlopeImage: (tile, signal) => loadImage(tile, loadGrid, signal),
+
+    /** As loadSlopeImage, but never waits for the network. */
+    loadStoredSlopeImage: (tile, signal) => loadImage(tile, loadStoredGrid, signal),
   };
 }
