@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { object } from 'yup';
 import { selectIsOnline } from '../core/deviceSlice.js';
-import { DOWNLOADABLE_LAYERS } from '../map/catalog/layerCatalog.js';
 import { nameSchema } from '../tracks/recordSchema.js';
 import { AppText } from '../ui/AppText.js';
 import { Banner } from '../ui/Banner.js';
@@ -22,6 +21,7 @@ import { AreaPreview } from './components/AreaPreview.js';
 import { LayerChoices } from './components/LayerChoices.js';
 import { SizeEstimate } from './components/SizeEstimate.js';
 import { FAILURES } from './downloadFailures.js';
+import { OPTIONAL_LAYERS } from './downloadPlan.js';
 import { formatBytes, formatDimensions } from './formatArea.js';
 import { DEFAULT_DETAIL, useDownloadPlan } from './hooks/useDownloadPlan.js';
 import { selectAreas } from './offlineSlice.js';
@@ -38,7 +38,7 @@ const DETAIL_DESCRIPTIONS = {
 };
 
 function LayerSection({ plan: { availableLayers, layers }, onChange }) {
-  const hasUnavailableLayer = availableLayers.length < DOWNLOADABLE_LAYERS.length;
+  const hasUnavailableLayer = availableLayers.length < OPTIONAL_LAYERS.length;
   return (
     <>
       <SectionHeader title="Layers" />
@@ -46,7 +46,7 @@ function LayerSection({ plan: { availableLayers, layers }, onChange }) {
         <LayerChoices availableLayers={availableLayers} layerIds={layers} onChange={onChange} />
         <FieldError error={layers.length === 0 && 'Choose at least one layer.'} />
         <AppText variant="secondary">
-          Labels, elevation and slope are always included.
+          Slope, hillshade, elevation and labels are included.
           {hasUnavailableLayer && ' Dimmed layers have no data here.'}
         </AppText>
       </View>

@@ -1,12 +1,17 @@
 import { projectPosition, unprojectPoint } from '../geo/mercator.js';
 import { countTiles } from '../geo/tiles.js';
 import { coversPosition } from '../map/catalog/coverage.js';
-import { getLayer, resolveTileSource } from '../map/catalog/layerCatalog.js';
+import { DOWNLOADABLE_LAYERS, getLayer, resolveTileSource } from '../map/catalog/layerCatalog.js';
 import { MIN_STORED_ZOOM } from './areaSelectors.js';
 
 export const MAX_AREA_BYTES = 2_000_000_000;
 /** Downloads leave this much space free, so that a recording can still be written. */
 export const RESERVED_DISK_BYTES = 200_000_000;
+
+/** The layers that the user chooses from. The others need only elevation, which every area has. */
+export const OPTIONAL_LAYERS = DOWNLOADABLE_LAYERS.filter(
+  ({ sourceIds }) => sourceIds[0] !== 'elevation',
+);
 
 /** The highest tile zoom of each detail level. */
 const MAX_ZOOM_BY_DETAIL = { standard: 14, high: 16 };

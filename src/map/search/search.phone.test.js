@@ -5,9 +5,10 @@ import { selectDraft } from '../../routes/plannerSlice.js';
 import { selectCameraTarget } from '../mapSlice.js';
 
 const createPlace = (name) => ({ name, kind: 'peak', region: '', ...ORIGIN });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const typeQuery = (text) =>
-  fireEvent.changeText(screen.getByLabelText('Place, track or coordinates'), text);
+  act(async () => fireEvent.changeText(screen.getByLabelText('Place, track or coordinates'), text));
 
 async function openSearch(options) {
   const runtime = await renderApp(options);
@@ -28,7 +29,7 @@ test('sends one request for a burst of keystrokes', async () => {
   const { requests, waitForRequestCount, services } = createManualService();
   await openSearch({ services });
 
-  ['os', 'osp', 'ospr'].forEach(typeQuery);
+  for (const text of ['os', 'osp', 'ospr']) await typeQuery(text);
   await waitForRequestCount(1);
 
   expect(requests[0].query).toBe('ospr');
@@ -37,9 +38,9 @@ test('sends one request for a burst of keystrokes', async () => {
 test('cancels a superseded request and ignores its late reply', async () => {
   const { requests, waitForRequestCount, services } = createManualService();
   await openSearch({ services });
-  typeQuery('old');
+  await typeQuery('old');
   await waitForRequestCount(1);
-  typeQuery('new');
+  await typeQuery('new');
   await waitForRequestCount(2);
 
   await act(async () => requests[1].resolve([createPlace('New Peak')]));
@@ -53,7 +54,7 @@ test('cancels a superseded request and ignores its late reply', async () => {
 test('repeats a failed request on Retry', async () => {
   const { requests, waitForRequestCount, services } = createManualService();
   await openSearch({ services });
-  typeQuery('peak');
+  await typeQuery('peak');
   await waitForRequestCount(1);
   await act(async () => requests[0].reject(new Error('Timed out')));
 
@@ -67,10 +68,10 @@ test('finds saved lines and coordinates with no connection', async () => {
   const { library, store } = await openSearch({ isOnline: false });
   await act(() => library.createRecord({ kind: 'route', name: 'Crête loop' }, createPoints(5)));
 
-  typeQuery('crete');
+  await typeQuery('crete');
   expect(await screen.findByText('Crête loop')).toBeOnTheScreen();
   expect(screen.getByText(/place search needs a connection/)).toBeOnTheScreen();
-  typeQuery('47 45 N 123 30 W');
+  await typeQuery('47 45 N 123 30 W');
   fireEvent.press(screen.getByText('47.75000, -123.50000'));
   await screen.findByText('Elevation');
 
@@ -85,8 +86,9 @@ test('says what can be found when no search server is configured', async () => {
 
 test('adds a result to the route', async () => {
   const { store } = await openSearch();
-  typeQuery('osprey peak');
+  await typeQuery('osprey peak');
   fireEvent.press(await screen.findByText('Osprey Peak'));
+  await screen.findByText('Elevation');
 
   await pressButton('Add to route');
 

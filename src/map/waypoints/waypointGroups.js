@@ -3,6 +3,17 @@ import { colors } from '../../ui/theme.js';
 import { FONTS } from '../catalog/layerCatalog.js';
 
 const MIN_LABEL_ZOOM = 11;
+const MAX_LABEL_LENGTH = 32;
+
+function shortenName(name) {
+  const characters = [...name];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters
+        .slice(0, MAX_LABEL_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : name;
+}
 
 const createCircleLayer = (id, paint) => ({ id, level: 'point', type: 'circle', paint });
 
@@ -36,7 +47,7 @@ const LABEL_LAYER = {
 export function createWaypointGroups(waypoints) {
   const source = createGeoJsonSource(
     waypoints.map((waypoint) =>
-      createPointFeature(waypoint, { waypointId: waypoint.id, name: waypoint.name }),
+      createPointFeature(waypoint, { waypointId: waypoint.id, name: shortenName(waypoint.name) }),
     ),
   );
   return {

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
+import { colors } from '../../ui/theme.js';
 import { useAction } from '../../ui/useAction.js';
 import { FAILURES } from '../downloadFailures.js';
 
@@ -33,7 +35,7 @@ export function AreaActions({ area, isCompact }) {
     'The area’s files could not be deleted.',
   );
   const { label, ...confirmation } = describeRemoval(area);
-  const buttonProps = { isCompact, style: layoutStyles.fill };
+  const buttonProps = { isCompact, style: [layoutStyles.fill, isCompact && styles.buttonOnCard] };
   return (
     <Row>
       {FAILURES[area.failure]?.canRetry && (
@@ -62,3 +64,5 @@ export function AreaActions({ area, isCompact }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ buttonOnCard: { backgroundColor: colors.border } });

@@ -1,15 +1,15 @@
-import { DOWNLOADABLE_LAYERS } from '../../map/catalog/layerCatalog.js';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip.js';
-import { layoutStyles, Row } from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
+import { OPTIONAL_LAYERS } from '../downloadPlan.js';
 
-/** One checkbox per downloadable layer; those outside `availableLayers` are disabled. */
+/** One checkbox per optional layer; those outside `availableLayers` are disabled. */
 export function LayerChoices({ availableLayers, layerIds, onChange }) {
   const toggleLayer = (id) =>
     onChange(layerIds.includes(id) ? layerIds.filter((other) => other !== id) : [...layerIds, id]);
   return (
-    <Row gap={0} style={[layoutStyles.wrap, { columnGap: spacing.sm }]}>
-      {DOWNLOADABLE_LAYERS.map((layer) => {
+    <View style={styles.choices}>
+      {OPTIONAL_LAYERS.map((layer) => {
         const isChecked = layerIds.includes(layer.id);
         return (
           <Chip
@@ -25,6 +25,10 @@ export function LayerChoices({ availableLayers, layerIds, onChange }) {
           />
         );
       })}
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

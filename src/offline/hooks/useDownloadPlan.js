@@ -1,9 +1,8 @@
 import { useSelector } from 'react-redux';
 import { selectActiveLayerIds } from '../../map/catalog/layersSlice.js';
-import { DOWNLOADABLE_LAYERS } from '../../map/catalog/layerCatalog.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { useAsyncValue } from '../../ui/useAsyncValue.js';
-import { isLayerAvailable, planDownload } from '../downloadPlan.js';
+import { isLayerAvailable, OPTIONAL_LAYERS, planDownload } from '../downloadPlan.js';
 
 export const DEFAULT_DETAIL = 'high';
 
@@ -16,7 +15,7 @@ export function useDownloadPlan({ bbox, layerIds, detail = DEFAULT_DETAIL }) {
   const { platform, tileSources } = useRuntime();
   const activeLayerIds = useSelector(selectActiveLayerIds);
   const { value: freeBytes = Infinity } = useAsyncValue(platform.files.getFreeBytes);
-  const availableLayers = DOWNLOADABLE_LAYERS.filter((layer) =>
+  const availableLayers = OPTIONAL_LAYERS.filter((layer) =>
     isLayerAvailable(tileSources, layer, bbox),
   );
   const layers = availableLayers
