@@ -18,6 +18,7 @@ export function TideStationLayer({ opacity }) {
     },
     [dispatch, stations],
   );
+  if (!stations) return null;
   return (
     <>
       <LayerGroup group={shapes} onPress={openStation} />
