@@ -18,7 +18,11 @@ const OFF_ROUTE_FIXES = createWalk({ durationS: 60, speed: 0, eastM: 60, northM:
 const getStatus = ({ store }) => selectFollowStatus(store.getState());
 const listEffects = ({ platform }, effectType) =>
   platform.effects.filter(({ type }) => type === effectType).map(({ value }) => value);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function deliverFixes({ platform }, fixes) {
   for (const fix of fixes) {

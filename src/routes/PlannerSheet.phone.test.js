@@ -6,7 +6,11 @@ import { offsetPosition } from '../geo/distance.js';
 import { selectRecords } from '../tracks/librarySlice.js';
 import { addStopToRoute } from './addStopToRoute.js';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const pressMap = (northM) =>
   act(async () => screen.getByTestId('map-view').props.onPress(offsetPosition(ORIGIN, 0, northM)));
 

@@ -9,12 +9,11 @@ import { layoutStyles, Row } from '../../ui/Row.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { useUnits } from '../../ui/useUnits.js';
+import { listStripRuns, sumLengthsM } from '../slopeStrip.js';
 
 // Most slab avalanches start on slopes of 30° or more.
 const STEEP_BAND_INDEX = 1;
 const STEEP_DEGREES = SLOPE_BANDS[STEEP_BAND_INDEX].minDegrees;
-
-const sumLengthsM = (stretches) => stretches.reduce((sumM, { lengthM }) => sumM + lengthM, 0);
 
 function getStretchColor(bandIndex) {
   return bandIndex === null ? colors.transparent : (colors.slopeBands[bandIndex] ?? colors.raised);
@@ -65,10 +64,10 @@ export function SlopeSummary({ stretches }) {
       onPress={() => setIsExpanded(!isExpanded)}
     >
       <View style={styles.strip}>
-        {stretches.map(({ bandIndex, lengthM }, index) => (
+        {listStripRuns(stretches).map(({ bandIndex, columnCount }, index) => (
           <View
             key={index}
-            style={{ flexGrow: lengthM, backgroundColor: getStretchColor(bandIndex) }}
+            style={{ flexGrow: columnCount, backgroundColor: getStretchColor(bandIndex) }}
           />
         ))}
       </View>
