@@ -1,3 +1,4 @@
+export { copyMemberName } from './copyMemberName.js';
 export { createCircle } from './createCircle.js';
 export { createInvite } from './createInvite.js';
 export { leaveCircle } from './leaveCircle.js';

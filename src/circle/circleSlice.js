@@ -71,7 +71,7 @@ export const circleSlice = createSlice({
       state.awaitedCircleId = null;
       if (state.circle) disableSharing(state);
     },
-    confirmPause(state, { payload: userId }) {
+    clearPendingPause(state, { payload: userId }) {
       delete state.pendingPausesByUserId[userId];
       // The listener may still hold the share from before the pause.
       if (state.sharesByUserId[userId]?.position) delete state.sharesByUserId[userId];
@@ -116,7 +116,7 @@ export const {
   setIsDisconnected,
   startSharing,
   pauseSharing,
-  confirmPause,
+  clearPendingPause,
   adoptRemotePause,
   confirmSend,
   reportSendFailure,

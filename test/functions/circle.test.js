@@ -6,6 +6,7 @@ import { readDocument, seedCircle, seedShare } from '../helpers/circleFixtures.j
 import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
 import { createClient, deleteClients } from '../helpers/emulatorClient.js';
 import { ORIGIN } from '../helpers/fixtures.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 
 // The handlers run in this process, against the Firestore emulator. The Functions emulator would
 // start one process for each simultaneous request.
@@ -71,6 +72,17 @@ describe('createCircle and renameCircle', () => {
 
   test('refuses a rename by another member', () =>
     expectRefusal(runFunction(member, 'renameCircle', { circleId, name: 'Crew' }), 'notOwner'));
+});
+
+test('copies a changed display name into the circle', async () => {
+  await getAdminFirestore().doc(`users/${member.uid}`).update({ displayName: 'Jo' });
+
+  await waitUntil(async () => (await readCircle()).memberNames[member.uid] === 'Jo');
+
+  expect((await readCircle()).memberNames).toEqual({
+    [owner.uid]: owner.displayName,
+    [member.uid]: 'Jo',
+  });
 });
 
 describe('createInvite', () => {

@@ -6,7 +6,7 @@ import { observeStore } from '../../core/observeStore.js';
 import { selectPosition } from '../../map/location/locationSlice.js';
 import {
   adoptRemotePause,
-  confirmPause,
+  clearPendingPause,
   confirmSend,
   pauseSharing,
   reportSendFailure,
@@ -86,7 +86,7 @@ export function createSharingController({ store, platform, location, account }, 
       batteryPercent: await battery.getLevelPercent(),
       shouldWrite: isCurrent,
     });
-    if (isCurrent()) store.dispatch(confirmPause(userId));
+    if (isCurrent()) store.dispatch(clearPendingPause(userId));
   }
 
   function sendPendingPause() {
@@ -136,6 +136,7 @@ export function createSharingController({ store, platform, location, account }, 
       for (const selectValue of WRITE_TRIGGERS) observeStore(store, selectValue, synchronizeShare);
       location.addFixListener(synchronizeShare);
       account.addSignOutHandler(pauseBeforeSignOut);
+      account.addDeletionHandler((userId) => store.dispatch(clearPendingPause(userId)));
       applySharing();
     },
   };

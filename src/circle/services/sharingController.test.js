@@ -40,7 +40,10 @@ async function startProcess({ isOnline = true } = {}) {
   const store = createStore([accountSlice, circleSlice, deviceSlice, locationSlice, noticeSlice]);
   await createStatePersistence({ store, platform, entries: [circlePersistence] }).restoreState();
   [setUser(MORGAN), setIsForeground(true), setIsOnline(isOnline)].forEach(store.dispatch);
-  const account = { addSignOutHandler: (handler) => (signOutHandler = handler) };
+  const account = {
+    addSignOutHandler: (handler) => (signOutHandler = handler),
+    addDeletionHandler() {},
+  };
   runtime = { store, platform, account };
   runtime.location = createLocationController(runtime);
   platform.location.registerTask(runtime.location);
