@@ -1,1 +1,2 @@
-export {};
+export { cleanUpDeletedPost } from './cleanUpDeletedPost.js';
+export { hideReportedPost } from './hideReportedPost.js';

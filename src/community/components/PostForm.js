@@ -1,0 +1,110 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Screen } from '../../ui/Screen.js';
+import { SegmentedControl } from '../../ui/SegmentedControl.js';
+import { TextField } from '../../ui/TextField.js';
+import { spacing } from '../../ui/theme.js';
+import { useForm } from '../../ui/useForm.js';
+import { usePhotoSelection } from '../hooks/usePhotoSelection.js';
+import { usePostSubmission } from '../hooks/usePostSubmission.js';
+import { getLocationForLine } from '../postDraft.js';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, POST_TYPES, postSchema } from '../postSchema.js';
+import { DiscardGuard } from './DiscardGuard.js';
+import { LineField } from './LineField.js';
+import { LocationField } from './LocationField.js';
+import { PhotoField } from './PhotoField.js';
+import { PostFormFooter } from './PostFormFooter.js';
+
+const TYPE_OPTIONS = Object.entries(POST_TYPES).map(([value, { label }]) => ({ value, label }));
+
+const UPLOAD_PROMPT = {
+  title: 'Leave while sending?',
+  message: 'Sending continues, but if it fails your draft is lost.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
+
+function createDiscardPrompt(editedPost) {
+  return {
+    title: editedPost ? 'Discard your changes?' : 'Discard this post?',
+    message: 'What you entered will be lost.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  };
+}
+
+/** The form of a new post, or of `editedPost`. */
+export function PostForm({ title, initialDraft, editedPost }) {
+  const submission = usePostSubmission(editedPost);
+  const { values, errors, isSubmitting, setValue, getFieldProps, submitForm } = useForm({
+    schema: postSchema,
+    initialValues: initialDraft,
+    onSubmit: submission.submitDraft,
+  });
+  const photoSelection = usePhotoSelection(values.photos, (photos) => setValue('photos', photos));
+  const hasChanges = !submission.isSaved && !shallowEqual(values, initialDraft);
+
+  function handleLineChange(line) {
+    setValue('location', getLocationForLine(values, line));
+    setValue('line', line);
+  }
+
+  function handleSubmit() {
+    Keyboard.dismiss();
+    submitForm();
+  }
+
+  const footer = (
+    <PostFormFooter
+      submitLabel={editedPost ? 'Save changes' : 'Publish'}
+      errors={errors}
+      submission={submission}
+      isLoading={isSubmitting || submission.isSaved}
+      isDisabled={photoSelection.isAdding}
+      onSubmit={handleSubmit}
+    />
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      <View style={[styles.fields, isSubmitting && styles.locked]}>
+        <SegmentedControl
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={values.type}
+          onChange={(type) => setValue('type', type)}
+        />
+        <TextField
+          label="Title"
+          hint={`${values.title.length} / ${MAX_TITLE_LENGTH}`}
+          placeholder="Sum it up in a few words"
+          returnKeyType="done"
+          {...getFieldProps('title')}
+        />
+        <TextField
+          label="Details"
+          hint={`${values.body.length} / ${MAX_BODY_LENGTH}`}
+          placeholder={POST_TYPES[values.type].bodyPlaceholder}
+          multiline
+          {...getFieldProps('body')}
+        />
+        <PhotoField photos={values.photos} selection={photoSelection} />
+        <LineField line={values.line} error={errors.line} onChange={handleLineChange} />
+        <LocationField
+          draft={values}
+          error={errors.location}
+          onChange={(location) => setValue('location', location)}
+        />
+      </View>
+      <DiscardGuard
+        isActive={hasChanges}
+        {...(isSubmitting ? UPLOAD_PROMPT : createDiscardPrompt(editedPost))}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  locked: { opacity: 0.6, pointerEvents: 'none' },
+});
