@@ -6,6 +6,9 @@ import { listGeohashPrefixes } from '../geohashCells.js';
 
 export const FORMAT_VERSION = 1;
 
+// The limit of a synced route, which a published line can become.
+const MAX_ELEVATION_M = 100_000;
+
 /** The rules read the author of an attachment from this prefix. */
 export const createPostId = (authorId, uniqueId) => `${authorId}_${uniqueId}`;
 export const getReportId = (postId, reporterId) => `${postId}_${reporterId}`;
@@ -36,7 +39,8 @@ export function createPostContent(postId, { type, title, body, photos, line, loc
   };
 }
 
-const isValidPoint = (point) => isValidPosition(point) && Number.isFinite(point.ele ?? 0);
+const isValidPoint = (point) =>
+  isValidPosition(point) && Math.abs(point.ele ?? 0) <= MAX_ELEVATION_M;
 
 /** Decodes a line that another client wrote, which the rules cannot check. Returns null if damaged. */
 export function parsePublishedLine(text) {
