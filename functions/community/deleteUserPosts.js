@@ -1,17 +1,20 @@
 import { firestore } from '../shared/admin.js';
-import { ATTACHMENT_COLLECTIONS, deletePostDependents, deleteQueryResults } from './postData.js';
+import { deleteMatches } from '../shared/deleteMatches.js';
+import { ATTACHMENT_COLLECTIONS, deletePostDependents, visitPostPages } from './postData.js';
+
+async function deletePost(postReference) {
+  await deletePostDependents(postReference.id);
+  await postReference.delete();
+}
 
 /**
  * Deletes the posts of `userId` with their photos, lines and reports, the user's unpublished
  * uploads, and the user's own reports. Idempotent: a post is deleted after its dependents.
  */
 export async function deleteUserPosts(userId) {
-  await deleteQueryResults(
-    firestore.collection('posts').where('authorId', '==', userId),
-    deletePostDependents,
-  );
+  await visitPostPages(userId, (postReferences) => Promise.all(postReferences.map(deletePost)));
   for (const name of ATTACHMENT_COLLECTIONS) {
-    await deleteQueryResults(firestore.collectionGroup(name).where('authorId', '==', userId));
+    await deleteMatches(firestore.collectionGroup(name).where('authorId', '==', userId));
   }
-  await deleteQueryResults(firestore.collection('reports').where('reporterId', '==', userId));
+  await deleteMatches(firestore.collection('reports').where('reporterId', '==', userId));
 }

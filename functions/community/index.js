@@ -1,2 +1,3 @@
 export { cleanUpDeletedPost } from './cleanUpDeletedPost.js';
 export { hideReportedPost } from './hideReportedPost.js';
+export { updateAuthorName } from './updateAuthorName.js';

@@ -1,21 +1,22 @@
 import { firestore } from '../shared/admin.js';
+import { deleteMatches } from '../shared/deleteMatches.js';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 
 export const ATTACHMENT_COLLECTIONS = ['photos', 'lines'];
 
-/** Deletes the results of `query` page by page. `deleteDependents(id)` runs before each deletion. */
-export async function deleteQueryResults(query, deleteDependents) {
-  let page;
-  do {
-    page = await query.select().limit(PAGE_SIZE).get();
-    await Promise.all(
-      page.docs.map(async ({ id, ref }) => {
-        await deleteDependents?.(id);
-        await ref.delete();
-      }),
-    );
-  } while (page.size === PAGE_SIZE);
+/** Awaits `handlePage(postReferences)` for each page of the posts of `authorId`. */
+export async function visitPostPages(authorId, handlePage) {
+  const query = firestore
+    .collection('posts')
+    .where('authorId', '==', authorId)
+    .select()
+    .limit(PAGE_SIZE);
+  let page = await query.get();
+  while (!page.empty) {
+    await handlePage(page.docs.map(({ ref }) => ref));
+    page = await query.startAfter(page.docs.at(-1)).get();
+  }
 }
 
 /** Deletes the photos, lines and reports of `postId`. */
@@ -24,5 +25,5 @@ export async function deletePostDependents(postId) {
     ...ATTACHMENT_COLLECTIONS.map((name) => firestore.collection(`posts/${postId}/${name}`)),
     firestore.collection('reports').where('postId', '==', postId),
   ];
-  await Promise.all(queries.map((query) => deleteQueryResults(query)));
+  await Promise.all(queries.map(deleteMatches));
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { deleteUserPosts } from '../../functions/community/deleteUserPosts.js';
 import { cleanUpDeletedPost, hideReportedPost } from '../../functions/community/index.js';
-import { getAdminFirestore } from '../helpers/emulatorAdmin.js';
+import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
 import { createPoints } from '../helpers/fixtures.js';
-import { JPEG_BYTES, storePost } from '../helpers/postFixtures.js';
+import { JPEG_BYTES, storePost, storePosts } from '../helpers/postFixtures.js';
 import { waitUntil } from '../helpers/waitUntil.js';
 
 const firestore = getAdminFirestore();
@@ -96,6 +96,21 @@ describe('cleanUpDeletedPost', () => {
     await cleanUpDeletedPost.run({ params: { postId } });
 
     expect(await countDependents(postId)).toBe(3);
+  });
+});
+
+describe('updateAuthorName', () => {
+  test("copies a new profile name to more than one page of the author's posts", async () => {
+    const author = await createAccount('Ash');
+    await storePosts(firestore, Array(51).fill({ author, location: { lat: 60, lon: 60 } }));
+    const renamedPosts = firestore
+      .collection('posts')
+      .where('authorId', '==', author.uid)
+      .where('authorName', '==', 'Rowan');
+
+    await firestore.doc(`users/${author.uid}`).update({ displayName: 'Rowan' });
+
+    await waitUntil(async () => (await renamedPosts.get()).size === 51, { intervalMs: 500 });
   });
 });
 

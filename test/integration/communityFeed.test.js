@@ -19,7 +19,11 @@ jest.mock('firebase/firestore', () => {
 });
 
 // The emulator has no indexes and scans every post once per cell, so its duration is not asserted.
-jest.mock('p-timeout', () => ({ ...jest.requireActual('p-timeout'), __esModule: true, default: (promise) => promise }));
+jest.mock('p-timeout', () => ({
+  ...jest.requireActual('p-timeout'),
+  __esModule: true,
+  default: (promise) => promise,
+}));
 
 const MAX_PAGE_READ_COUNT = 80;
 const author = { uid: 'author', displayName: 'Ash' };
@@ -157,7 +161,9 @@ test('reads a bounded number of documents per page among 10,000 posts', async ()
   expect(await countReads(runtime.feed.loadNextPage)).toBeLessThanOrEqual(MAX_PAGE_READ_COUNT);
 
   const loadedIds = listPostIds(runtime);
-  const expectedIds = postIds.filter((_, index) => getDistanceM(center, posts[index].location) <= 25_000);
+  const expectedIds = postIds.filter(
+    (_, index) => getDistanceM(center, posts[index].location) <= 25_000,
+  );
   expect(loadedIds.length).toBeGreaterThanOrEqual(16);
   expect(loadedIds).toEqual(expectedIds.slice(0, loadedIds.length));
 }, 300_000);
