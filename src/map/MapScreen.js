@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useRuntime } from '../ui/runtimeContext.js';
 import { Slot } from '../ui/Slot.js';
@@ -64,6 +65,7 @@ export function MapScreen() {
     shallowEqual,
   );
   const sheet = topSheet && mapSheets[topSheet.name];
+  const isFocused = useIsFocused();
   const hasPanel = activePanels.length > 0;
 
   return (
@@ -80,7 +82,8 @@ export function MapScreen() {
           onClose={() => dispatch(closeSheet(topSheet.name))}
         />
       )}
-      {!sheet && hasPanel && (
+      {/* A panel updates with every fix, so it is mounted only while the map is visible. */}
+      {!sheet && hasPanel && isFocused && (
         <MapSheet isAboveTabBar maxHeightRatio={0.52}>
           {activePanels.map(({ name, Component }) => (
             <Component key={name} isCompact={activePanels.length > 1} />

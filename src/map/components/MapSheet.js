@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Sheet } from '../../ui/Sheet.js';
 import { useBackHandler } from '../../ui/useBackHandler.js';
 
-/** Receives the distance from the status bar to the resting sheet, or null when it closes. */
+/** The value of the sheet's top edge while no sheet is open: below any screen. */
+export const NO_SHEET_TOP = 10_000;
+
+/** Holds the shared value in which a sheet reports its distance from the top of the screen. */
 export const SheetTopContext = createContext(null);
 
 /**
@@ -11,15 +14,19 @@ export const SheetTopContext = createContext(null);
  * Android's back button calls `onBack`, which defaults to `onClose`.
  */
 export function MapSheet({ maxHeightRatio = 0.68, onClose, onBack = onClose, ...props }) {
-  const setSheetTop = useContext(SheetTopContext);
-  useBackHandler(useIsFocused() ? onBack : null);
-  useEffect(() => () => setSheetTop(null), [setSheetTop]);
+  const sheetTop = useContext(SheetTopContext);
+  const isFocused = useIsFocused();
+  // A hidden screen has no size for the sheet to measure.
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  useBackHandler(isFocused ? onBack : null);
+  useEffect(() => () => sheetTop.set(NO_SHEET_TOP), [sheetTop]);
+  if (!wasFocused) return null;
   return (
     <Sheet
       maxHeightRatio={maxHeightRatio}
+      animatedPosition={sheetTop}
       onClose={onClose}
-      onAnimate={(fromIndex, toIndex, fromPosition, toPosition) => setSheetTop(toPosition)}
-      onChange={(index, position) => setSheetTop(position)}
       {...props}
     />
   );

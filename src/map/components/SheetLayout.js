@@ -1,25 +1,51 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useDebouncedCallback } from 'use-debounce';
 import { layoutStyles } from '../../ui/Row.js';
 import { spacing } from '../../ui/theme.js';
 import { MapStatusBar } from '../catalog/MapStatusBar.js';
-import { SheetTopContext } from './MapSheet.js';
+import { NO_SHEET_TOP, SheetTopContext } from './MapSheet.js';
+
+const SETTLE_DELAY_MS = 80;
+
+/** Returns the value of `sheetTop` once it has stopped changing. */
+function useRestingTop(sheetTop) {
+  const [restingTop, setRestingTop] = useState(NO_SHEET_TOP);
+  const debouncedSetTop = useDebouncedCallback(setRestingTop, SETTLE_DELAY_MS);
+  const reportTop = (top) => debouncedSetTop(top);
+  useAnimatedReaction(
+    () => Math.round(sheetTop.get()),
+    (top, previousTop) => {
+      if (top !== previousTop) scheduleOnRN(reportTop, top);
+    },
+  );
+  return restingTop;
+}
 
 /**
  * A full-screen map under a MapSheet. `renderMap({ topPadding, bottomPadding })` returns a
  * MapCanvas; `renderControls({ height })` fills the area between the status bar and the sheet.
+ * Controls follow the sheet frame by frame, and the camera follows once it rests.
  */
 export function SheetLayout({ renderMap, renderControls, children }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
-  const [sheetTop, setSheetTop] = useState(null);
-  const sheetHeight =
-    sheetTop === null ? 0 : Math.max(0, Math.round(height - insets.top - sheetTop));
+  const sheetTop = useSharedValue(NO_SHEET_TOP);
+  const sheetHeight = Math.max(0, height - useRestingTop(sheetTop));
   const top = insets.top + spacing.sm;
-  const bottom = sheetHeight + spacing.md;
+  const bottomGap = spacing.md;
+  const controlsStyle = useAnimatedStyle(() => ({
+    bottom: Math.max(0, height - sheetTop.get()) + bottomGap,
+  }));
 
   function handleLayout({ nativeEvent: { layout } }) {
     if (layout.height > 0) setHeight(layout.height);
@@ -29,10 +55,10 @@ export function SheetLayout({ renderMap, renderControls, children }) {
     <View style={layoutStyles.fill} onLayout={handleLayout}>
       {isFocused && <MapStatusBar />}
       {renderMap({ topPadding: insets.top, bottomPadding: sheetHeight })}
-      <View style={[styles.controls, { top, bottom }]}>
-        {renderControls({ height: height - top - bottom })}
-      </View>
-      <SheetTopContext value={setSheetTop}>{children}</SheetTopContext>
+      <Animated.View pointerEvents="box-none" style={[styles.controls, { top }, controlsStyle]}>
+        {renderControls({ height: height - top - sheetHeight - bottomGap })}
+      </Animated.View>
+      <SheetTopContext value={sheetTop}>{children}</SheetTopContext>
     </View>
   );
 }
@@ -43,6 +69,5 @@ const styles = StyleSheet.create({
     left: spacing.md,
     right: spacing.md,
     justifyContent: 'space-between',
-    pointerEvents: 'box-none',
   },
 });
