@@ -1,8 +1,10 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { act, render, screen } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createTestRuntime } from '../../../test/helpers/createTestRuntime.js';
 import { SAMPLE_TILE } from '../../../test/helpers/elevationTiles.js';
+import { renderApp } from '../../../test/helpers/renderApp.js';
 import { getTileKey } from '../../geo/tiles.js';
 import { RuntimeContext } from '../../ui/runtimeContext.js';
 import { createRootStyle } from '../mapStyle.js';
@@ -35,7 +37,9 @@ async function renderLayers({ showsOverlays = true, tileSources } = {}) {
   render(
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <CatalogLayers camera={CAMERA} showsOverlays={showsOverlays} />
+        <NavigationContainer>
+          <CatalogLayers camera={CAMERA} showsOverlays={showsOverlays} />
+        </NavigationContainer>
       </Provider>
     </RuntimeContext>,
   );
@@ -93,6 +97,7 @@ describe.each(BASE_MAPS)('$title', ({ id }) => {
     const overlays = runtime.features.flatMap((feature) => feature.mapOverlays ?? []);
 
     await dispatchActions(runtime, [setBaseMap(id), ...overlays.map(showOverlay)]);
+    await screen.findByTestId(/^map-source-radar/);
 
     const style = readStyle(runtime);
     const listValues = (name) => style.layers.flatMap(({ layout }) => layout?.[name] ?? []);
@@ -130,4 +135,15 @@ test('Outdoor is valid with no glyph or elevation address', async () => {
   await dispatchActions(runtime, [setBaseMap('outdoor')]);
 
   expect(validateStyleMin(readStyle(runtime))).toEqual([]);
+});
+
+test('the slider of the Layers sheet changes the map while the sheet is open', async () => {
+  await renderApp();
+  fireEvent.press(screen.getByRole('button', { name: 'Layers' }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Watersheds' }));
+
+  fireEvent(screen.getByLabelText('Watersheds opacity'), 'valueChange', 35);
+
+  const [layer] = screen.getByTestId(/^map-source-watersheds/).props.layers;
+  expect(layer.paint).toEqual({ 'raster-opacity': 0.35 });
 });
