@@ -149,9 +149,9 @@ export function applyPath(draft, legIndex, { points: pathPoints, durationS }) {
 
 const isRetryable = ({ failure }) => failure === 'offline' || failure === 'unreachable';
 
-function lacksTerrain({ points, slopeBands }) {
-  return points.every(({ ele }) => ele === undefined) || Boolean(slopeBands?.includes(null));
-}
+export const hasElevation = ({ points }) => points.some(({ ele }) => ele !== undefined);
+
+const lacksTerrain = (leg) => !hasElevation(leg) || Boolean(leg.slopeBands?.includes(null));
 
 /** Queues again the legs whose routing or terrain failed for want of a connection. */
 export function retryLegs(draft) {

@@ -1,9 +1,13 @@
 import { getLineStats } from '../geo/lineStats.js';
+import { cacheByPoints } from './cacheByPoints.js';
+import { hasElevation } from './draft.js';
 import { joinLegs } from './draftLine.js';
 import { estimateDurationS, inferActivity } from './travelTime.js';
 
+const getLegStats = cacheByPoints(getLineStats);
+
 function measureLeg(leg) {
-  const stats = getLineStats(leg.points);
+  const stats = getLegStats(leg.points);
   const activity = inferActivity(leg);
   return { ...stats, activity, durationS: leg.durationS ?? estimateDurationS(stats, activity) };
 }
@@ -23,21 +27,24 @@ function listSlopeStretches(legs, measurements) {
 }
 
 /**
- * Returns the line and figures of a draft's legs. `gainM` is null unless every leg has elevations,
- * `activity` is null for a mix, and a stretch's `bandIndex` is null where the slope is unknown.
+ * Returns the line and figures of a draft's legs. `points` is null while a leg is pending, `gainM`
+ * until every leg has elevations, `activity` for a mix, and `bandIndex` for an unknown slope.
  */
 export function summarizeLegs(legs) {
-  const points = joinLegs(legs);
-  const { distanceM, gainM } = getLineStats(points);
   const measurements = legs.map(measureLeg);
+  const sumField = (field) =>
+    measurements.reduce((sum, measurement) => sum + measurement[field], 0);
+  const isPending = legs.some(({ status }) => status !== 'ready');
+  const points = isPending ? null : joinLegs(legs);
+
   const activities = new Set(measurements.map(({ activity }) => activity));
   return {
     points,
-    distanceM,
-    gainM: measurements.every((measurement) => measurement.gainM !== null) ? gainM : null,
-    durationS: measurements.reduce((sumS, { durationS }) => sumS + durationS, 0),
+    distanceM: sumField('distanceM'),
+    gainM: points && legs.every(hasElevation) ? getLineStats(points).gainM : null,
+    durationS: sumField('durationS'),
     activity: activities.size === 1 ? measurements[0].activity : null,
     slopeStretches: listSlopeStretches(legs, measurements),
-    isPending: legs.some(({ status }) => status !== 'ready'),
+    isPending,
   };
 }

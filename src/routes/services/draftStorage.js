@@ -3,23 +3,20 @@ import { showErrorNotice } from '../../core/noticeSlice.js';
 import { observeStore } from '../../core/observeStore.js';
 import { parseVersioned, serializeVersioned } from '../../core/versionedJson.js';
 import { decodePoints, encodePoints } from '../../geo/pointCodec.js';
+import { cacheByPoints } from '../cacheByPoints.js';
 import { createLeg } from '../draft.js';
 import { resetDraft, selectDraft } from '../plannerSlice.js';
 
 const FORMAT_VERSION = 1;
 const DRAFT_PATH = 'documents/planner/draft.json';
 
+const encodeLine = cacheByPoints(encodePoints);
+const encodeLeg = ({ points, ...leg }) => ({ ...leg, line: encodeLine(points) });
+
 /** Keeps the draft in a file, with its geometry, so that it reopens without a connection. */
 export function createDraftStorage({ store, platform: { files, clock } }) {
   const enqueueWrite = pLimit(1);
-  // An edit encodes only the legs that it changed.
-  const textsByPoints = new WeakMap();
   let isFailing = false;
-
-  function encodeLeg({ points, ...leg }) {
-    if (!textsByPoints.has(points)) textsByPoints.set(points, encodePoints(points));
-    return { ...leg, line: textsByPoints.get(points) };
-  }
 
   async function writeDraft() {
     const draft = selectDraft(store.getState());

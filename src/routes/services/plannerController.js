@@ -8,6 +8,7 @@ import {
   appendStop,
   deleteStop,
   EMPTY_DRAFT,
+  hasElevation,
   MAX_STOP_COUNT,
   moveStop,
   rerouteLeg,
@@ -15,7 +16,7 @@ import {
   reverseDraft,
   splitLeg,
 } from '../draft.js';
-import { listWaypoints, splitLine } from '../draftLine.js';
+import { joinLegs, listWaypoints, splitLine } from '../draftLine.js';
 import {
   commitDraft,
   resetDraft,
@@ -24,7 +25,6 @@ import {
   setSelectedStopIndex,
   updateDraft,
 } from '../plannerSlice.js';
-import { summarizeLegs } from '../summarizeLegs.js';
 import { createDraftStorage } from './draftStorage.js';
 import { getRoutingObstacle, startLegResolver } from './legResolver.js';
 
@@ -52,8 +52,10 @@ export function createPlannerController(runtime) {
 
   async function saveRoute(name) {
     const draft = getDraft();
-    const { points, gainM } = summarizeLegs(draft.legs);
-    const fields = { name, gainM, waypoints: listWaypoints(draft) };
+    const points = joinLegs(draft.legs);
+    const fields = { name, waypoints: listWaypoints(draft) };
+    // The library would report the climb of the known legs as that of the whole route.
+    if (!draft.legs.every(hasElevation)) fields.gainM = null;
     // A route that was deleted while it was being edited is saved as a new one.
     const record = await (selectRecord(store.getState(), draft.recordId)
       ? library.updateRecord(draft.recordId, fields, points)
