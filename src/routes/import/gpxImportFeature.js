@@ -1,1 +1,3 @@
-export const gpxImportFeature = {};
+import { ImportButton } from './components/ImportButton.js';
+
+export const gpxImportFeature = { slots: { tracksHeaderActions: [ImportButton] } };

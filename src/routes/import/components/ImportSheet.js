@@ -5,29 +5,39 @@ import { IconLabel } from '../../../ui/IconLabel.js';
 import { ProgressBar } from '../../../ui/ProgressBar.js';
 import { ModalSheet } from '../../../ui/Sheet.js';
 
-const TITLES = { reading: 'Reading the file', failed: 'Nothing was imported' };
+const STEP_TEXTS = {
+  reading: { title: 'Reading the file', closeLabel: 'Cancel' },
+  choosing: { closeLabel: 'Cancel' },
+  saving: { title: 'Saving', closeLabel: 'Stop' },
+  failed: { title: 'Nothing was imported', retryLabel: 'Choose another file', closeLabel: 'Close' },
+  saveFailed: { title: 'Could not save', retryLabel: 'Retry', closeLabel: 'Close' },
+};
 
-/** Shows a `step` of useGpxDocument. `children` are the content of the 'choosing' step. */
+/**
+ * Shows one step of an import: `{ type, title?, fileName?, percent?, message? }`. `children` are the
+ * content of the 'choosing' step.
+ */
 export function ImportSheet({ step, onRetry, onClose, children }) {
+  const { title = step.title, retryLabel, closeLabel } = STEP_TEXTS[step.type];
   return (
-    <ModalSheet title={step.title ?? TITLES[step.type]} onClose={onClose}>
+    <ModalSheet title={title} onClose={onClose}>
       {Boolean(step.fileName) && (
         <IconLabel icon="file-outline" label={step.fileName} numberOfLines={1} />
       )}
-      {step.type === 'reading' && (
+      {step.percent !== undefined && (
         <>
-          <ProgressBar label="Reading the file" fraction={step.percent / 100} />
-          <AppText variant="secondary">{`${step.percent}% read`}</AppText>
+          <ProgressBar label={title} fraction={step.percent / 100} />
+          <AppText variant="secondary">{`${step.percent}% done`}</AppText>
         </>
       )}
-      {step.type === 'failed' && (
+      {Boolean(retryLabel) && (
         <>
           <Banner icon="file-alert-outline" title={step.message} />
-          <Button label="Choose another file" onPress={onRetry} />
+          <Button label={retryLabel} onPress={onRetry} />
         </>
       )}
       {step.type === 'choosing' && children}
-      <Button variant="secondary" label="Cancel" onPress={onClose} />
+      <Button variant="secondary" label={closeLabel} onPress={onClose} />
     </ModalSheet>
   );
 }

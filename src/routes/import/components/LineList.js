@@ -44,7 +44,7 @@ function LineRow({ line, ...props }) {
 }
 
 /** Lists a file's lines a page at a time. With the Set `selectedLines`, the rows are checkboxes. */
-export function LineList({ lines, selectedLines, disabled, onLinePress }) {
+export function LineList({ lines, selectedLines, onLinePress }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <ListCard>
@@ -52,7 +52,6 @@ export function LineList({ lines, selectedLines, disabled, onLinePress }) {
         <LineRow
           key={index}
           line={line}
-          disabled={disabled}
           onPress={() => onLinePress(line)}
           {...(selectedLines && getCheckboxProps(selectedLines.has(line)))}
         />

@@ -1,0 +1,69 @@
+import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { showNotice } from '../../core/noticeSlice.js';
+import { formatCount } from '../../ui/formatUnits.js';
+import { useRuntime } from '../../ui/runtimeContext.js';
+import { waitForNextTask } from './readGpxDocument.js';
+import { saveImportedItem } from './saveImportedItem.js';
+
+/** Returns text such as "2 tracks, 1 route and 14 waypoints". */
+function describeRecords(records) {
+  const phrases = ['track', 'route', 'waypoint'].flatMap((kind) => {
+    const count = records.filter((record) => record.kind === kind).length;
+    return count > 0 ? formatCount(count, kind) : [];
+  });
+  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
+}
+
+/**
+ * Saves lines and waypoints one at a time. `saveStep` is null or an ImportSheet step. After a failed
+ * write, `retrySave` resumes at the item that failed; `stopSave` keeps what is already saved.
+ */
+export function useSaveItems() {
+  const { library, navigator } = useRuntime();
+  const dispatch = useDispatch();
+  const [saveStep, setSaveStep] = useState(null);
+  const jobRef = useRef(null);
+
+  function finishJob({ records, isStopped }) {
+    setSaveStep(null);
+    if (records.length > 0) dispatch(showNotice(`Imported ${describeRecords(records)}`));
+    const lines = records.filter(({ kind }) => kind !== 'waypoint');
+    if (lines.length === 1 && !isStopped) {
+      navigator.openScreen('TrackDetail', { recordId: lines[0].id });
+    }
+  }
+
+  async function runJob(job) {
+    const { items, records, showsProgress } = job;
+    try {
+      while (records.length < items.length && !job.isStopped) {
+        const percent = Math.round((100 * records.length) / items.length);
+        if (showsProgress) setSaveStep({ type: 'saving', percent });
+        await waitForNextTask();
+        records.push(await saveImportedItem(library, items[records.length]));
+      }
+      finishJob(job);
+    } catch (error) {
+      console.warn(`Saving imported item ${records.length} of ${items.length} failed`, error);
+      const savedText = records.length > 0 ? `Only ${describeRecords(records)}` : 'Nothing';
+      setSaveStep({
+        type: 'saveFailed',
+        message: `${savedText} could be saved. Free some space on this phone and try again.`,
+      });
+    }
+  }
+
+  return {
+    saveStep,
+    saveItems(items, { showsProgress }) {
+      jobRef.current = { items, showsProgress, records: [], isStopped: false };
+      runJob(jobRef.current);
+    },
+    retrySave: () => runJob(Object.assign(jobRef.current, { showsProgress: true })),
+    stopSave() {
+      jobRef.current.isStopped = true;
+      setSaveStep(null);
+    },
+  };
+}
