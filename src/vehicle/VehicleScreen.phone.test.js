@@ -1,0 +1,51 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FAKE_ADAPTER } from '../../test/fakes/fakeBluetooth.js';
+import { createTestRuntime } from '../../test/helpers/createTestRuntime.js';
+import { renderApp } from '../../test/helpers/renderApp.js';
+import { selectStripKeys, setRememberedAdapter } from './vehicleSlice.js';
+
+let runtime;
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+/** Opens the Vehicle screen in a new process that remembers the adapter. */
+async function openWithRememberedAdapter(options) {
+  const { backend, store, flushState } = await createTestRuntime();
+  store.dispatch(setRememberedAdapter(FAKE_ADAPTER));
+  await flushState();
+  runtime = await renderApp({ backend, ...options });
+  runtime.platform.bluetooth.setState({ responseDelayMs: 0 });
+  await pressButton('Vehicle');
+  await screen.findByText('Connected');
+}
+
+afterEach(() => act(async () => runtime.vehicle.stopOperation()));
+
+test('explains a refused permission and links to settings', async () => {
+  runtime = await renderApp();
+  runtime.platform.bluetooth.setState({ permission: 'bluetoothDenied' });
+
+  await pressButton('Vehicle');
+  await pressButton('Scan for adapters');
+  await screen.findByText('Bluetooth is not allowed');
+  await pressButton('Open settings');
+
+  expect(runtime.platform.effects).toContainEqual({ type: 'openSettings' });
+});
+
+test("connects to the remembered adapter and shows readings in the user's units", async () => {
+  await openWithRememberedAdapter({ regionUnits: 'imperial' });
+
+  expect(await screen.findByLabelText(/^Speed: \d+ mph$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Coolant: \d+ °F$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fuel: Not reported by this vehicle')).toHaveTextContent(/—/);
+});
+
+test('allows at most four readings in the strip', async () => {
+  await openWithRememberedAdapter();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Battery' }));
+
+  expect(selectStripKeys(runtime.store.getState())).toHaveLength(4);
+  expect(screen.getByRole('checkbox', { name: 'Throttle' })).toBeDisabled();
+});
