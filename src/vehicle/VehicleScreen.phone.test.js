@@ -6,19 +6,22 @@ import { selectStripKeys, setRememberedAdapter } from './vehicleSlice.js';
 
 let runtime;
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 /** Opens the Vehicle screen in a new process that remembers the adapter. */
 async function openWithRememberedAdapter(options) {
-  const { backend, store, flushState } = await createTestRuntime();
+  const { backend, store, flushState } = await createTestRuntime(options);
   store.dispatch(setRememberedAdapter(FAKE_ADAPTER));
   await flushState();
-  runtime = await renderApp({ backend, ...options });
-  runtime.platform.bluetooth.setState({ responseDelayMs: 0 });
+  runtime = await renderApp({ backend });
   await pressButton('Vehicle');
-  await screen.findByText('Connected');
+  await act(() => jest.advanceTimersByTimeAsync(3000));
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => act(async () => runtime.vehicle.stopOperation()));
 
 test('explains a refused permission and links to settings', async () => {
@@ -36,8 +39,8 @@ test('explains a refused permission and links to settings', async () => {
 test("connects to the remembered adapter and shows readings in the user's units", async () => {
   await openWithRememberedAdapter({ regionUnits: 'imperial' });
 
-  expect(await screen.findByLabelText(/^Speed: \d+ mph$/)).toBeOnTheScreen();
-  expect(await screen.findByLabelText(/^Coolant: \d+ °F$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Speed: \d+ mph$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Coolant: \d+ °F$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Fuel: Not reported by this vehicle')).toHaveTextContent(/—/);
 });
 

@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createFakeDocument } from '../../../test/fakes/fakeDocumentPicker.js';
 import { createTestRuntime } from '../../../test/helpers/createTestRuntime.js';
@@ -27,10 +27,17 @@ function PlannerStandIn({ onLineChosen }) {
   );
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const listRecords = ({ store }) => Object.values(selectRecordsById(store.getState()));
 const waitForNotice = ({ store }, message) =>
   waitFor(() => expect(selectNotice(store.getState())?.message).toBe(message));
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    await jest.advanceTimersByTimeAsync(100);
+  });
+}
 
 async function importContent(content, element = <ImportButton />) {
   const runtime = await createTestRuntime();
@@ -51,8 +58,11 @@ async function importContent(content, element = <ImportButton />) {
   return { ...runtime, document };
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+afterEach(() => jest.useRealTimers());
 
 describe('from Tracks', () => {
   test('saves a single timed line as a track and opens it', async () => {
