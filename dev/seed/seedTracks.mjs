@@ -8,6 +8,9 @@ import { getEditTimes, getLineVersion } from '../../src/sync/recordMerge.js';
 import { describeLine } from '../../src/tracks/services/library.js';
 import { findIslandPath, findPlace } from '../../test/fakes/wayGraph.js';
 
+const HOUR_MS = 3_600_000;
+const ISLAND_UTC_OFFSET_HOURS = -8;
+
 const TRAVEL_MODES = {
   hike: { speedMps: 1.25, climbMps: 0.25, restRatio: 0.17 },
   hunt: { speedMps: 0.8, climbMps: 0.2, restRatio: 0.6 },
@@ -67,8 +70,8 @@ function createTrack(island, [ownerId, name, activity, daysAgo, startHour, fromN
   const path = fromName
     ? findIslandPath(island, fromName, toName, mode.wayKinds)
     : findWaterPath(island);
-  const day = dayjs().subtract(daysAgo, 'day').startOf('day');
-  const createdAt = day.add(Math.round(startHour * 60), 'minute').valueOf();
+  const utcDayIndex = Math.floor(Date.now() / (24 * HOUR_MS)) - daysAgo;
+  const createdAt = Math.round((utcDayIndex * 24 + startHour - ISLAND_UTC_OFFSET_HOURS) * HOUR_MS);
   const points = addTimes(path, createdAt, mode);
   const durationS = Math.round((points.at(-1).t - createdAt) / 1000);
   const movingS = Math.round(durationS / (1 + mode.restRatio));

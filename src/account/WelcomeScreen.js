@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }) {
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.page}>
       <View style={styles.landscape}>
-        <Landscape />
+        <Landscape alignment="xMidYMax" />
       </View>
       <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
         <Row gap={spacing.md}>

@@ -20,7 +20,7 @@ function formatLength(lengthM, [unit, metresPerUnit, maximumFractionDigits]) {
 
 function renderStat(label, text) {
   const [value, unit = ''] = text.split(' ');
-  return `<div><dt>${label}</dt><dd>${value} <small>${unit}</small></dd></div>`;
+  return `<div><dt>${label}</dt><dd>${value}<small> ${unit}</small></dd></div>`;
 }
 
 function renderPage({ title, description, className, content }) {

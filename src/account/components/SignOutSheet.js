@@ -17,11 +17,11 @@ export function SignOutSheet({ user, onClose }) {
 
   const message =
     pendingRecords.length > 0
-      ? `Not synced yet: ${describeRecords(pendingRecords)}. Nothing is lost: syncing continues the next time you sign in on this phone.`
-      : 'Everything is synced. Your tracks come back when you sign in again.';
+      ? `Not synced yet: ${describeRecords(pendingRecords)}. Nothing is lost: syncing continues when ${user.email} signs in on this phone again.`
+      : `Everything is synced to ${user.email}. Your tracks come back when you sign in again.`;
   return (
     <ConfirmSheet
-      title={`Sign out of ${user.email}?`}
+      title="Sign out?"
       message={message}
       confirmLabel="Sign out"
       isLoading={isSigningOut}

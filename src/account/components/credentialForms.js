@@ -15,6 +15,7 @@ import {
 } from '../accountSchemas.js';
 import { useAccountForm } from '../useAccountForm.js';
 import { DisplayNameField } from './DisplayNameField.js';
+import { LandscapeBanner } from './LandscapeBanner.js';
 import { PasswordField } from './PasswordField.js';
 
 // Each form reports `onChangeMode(mode, email)`, so the typed address carries over.
@@ -29,6 +30,7 @@ function FormScreen({ title, introduction, submitLabel, form, status, children }
   );
   return (
     <Screen title={title} footer={footer}>
+      <LandscapeBanner />
       <AppText color={colors.mutedText}>{introduction}</AppText>
       {children}
     </Screen>
