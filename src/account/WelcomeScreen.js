@@ -12,7 +12,7 @@ import { enterAsGuest, selectHasEntered } from './accountSlice.js';
 import { Landscape } from './components/Landscape.js';
 
 // The title overlaps the dark foreground of the illustration.
-const LANDSCAPE_OVERLAP = 72;
+const LANDSCAPE_OVERLAP = 64;
 
 export function WelcomeScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -61,7 +61,7 @@ export function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background },
   page: { flexGrow: 1 },
-  landscape: { flexGrow: 1, minHeight: 380, marginBottom: -LANDSCAPE_OVERLAP },
+  landscape: { flexGrow: 1, minHeight: 360, marginBottom: -LANDSCAPE_OVERLAP },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   title: { fontFamily: fonts.extraBold, fontSize: 42, lineHeight: 50, letterSpacing: -1.2 },
   tagline: { marginBottom: spacing.md, fontSize: 16, lineHeight: 24 },

@@ -1,7 +1,7 @@
-// The SVG paths and colours of the welcome illustration, in a view box of 390 x 580.
+// The SVG paths and colours of the welcome illustration, in a view box of 390 x 536.
 
 export const LANDSCAPE_WIDTH = 390;
-export const LANDSCAPE_HEIGHT = 580;
+export const LANDSCAPE_HEIGHT = 536;
 export const HORIZON_Y = 352;
 export const SUN = { cx: 316, cy: 326, r: 30 };
 

@@ -5,8 +5,12 @@ import { selectUser } from '../../src/account/accountSlice.js';
 import { callFunction } from '../../src/core/firebase.js';
 import { createShareLink } from '../../src/sync/sharing/shareLinks.js';
 import { createAccount, getAdminAuth, getAdminFirestore } from '../helpers/emulatorAdmin.js';
-import { createClient, deleteClients } from '../helpers/emulatorClient.js';
-import { saveAndSync, startEmulatorDevice } from '../helpers/emulatorDevice.js';
+import { createClient } from '../helpers/emulatorClient.js';
+import {
+  saveAndSync,
+  startEmulatorDevice,
+  stopEmulatorDevices,
+} from '../helpers/emulatorDevice.js';
 import { createPoints } from '../helpers/fixtures.js';
 import { ROUTE_FIELDS, TRACK_FIELDS, WAYPOINT_FIELDS } from '../helpers/syncDevice.js';
 import { waitUntil } from '../helpers/waitUntil.js';
@@ -42,7 +46,7 @@ beforeAll(() => {
   setLogLevel('silent');
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
-afterAll(deleteClients);
+afterAll(stopEmulatorDevices);
 
 test("removes the user's documents, auth user and device copy, and nothing of another user", async () => {
   const { account, device, track } = await createUserWithTrack();

@@ -6,8 +6,12 @@ import {
   revokeShareLink,
 } from '../../src/sync/sharing/shareLinks.js';
 import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
-import { createClient, deleteClients } from '../helpers/emulatorClient.js';
-import { saveAndSync, startEmulatorDevice } from '../helpers/emulatorDevice.js';
+import { createClient } from '../helpers/emulatorClient.js';
+import {
+  saveAndSync,
+  startEmulatorDevice,
+  stopEmulatorDevices,
+} from '../helpers/emulatorDevice.js';
 import { createPoints } from '../helpers/fixtures.js';
 import { TRACK_FIELDS } from '../helpers/syncDevice.js';
 import { waitUntil } from '../helpers/waitUntil.js';
@@ -45,7 +49,7 @@ beforeAll(async () => {
   device = await startEmulatorDevice(account);
   guest = await createClient();
 });
-afterAll(deleteClients);
+afterAll(stopEmulatorDevices);
 
 test('gives a guest the previewed line under a 128-bit id, and nothing private', async () => {
   const { shareId } = await shareTrack();

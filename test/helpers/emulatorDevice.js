@@ -1,7 +1,9 @@
 import { createAccountController } from '../../src/account/services/accountController.js';
 import { createFirestoreRemote } from '../../src/sync/services/firestoreRemote.js';
-import { createClient } from './emulatorClient.js';
-import { startSyncDevice } from './syncDevice.js';
+import { createClient, deleteClients } from './emulatorClient.js';
+import { disconnectDevice, startSyncDevice } from './syncDevice.js';
+
+const devices = [];
 
 /** Starts the account controller, the library and sync for `account` on the emulators. */
 export async function startEmulatorDevice(account, options) {
@@ -14,8 +16,15 @@ export async function startEmulatorDevice(account, options) {
     remote,
     createAccountController,
   });
+  devices.push(device);
   await device.sync.requestSync();
   return device;
+}
+
+/** Ends the listeners and retries of every started device, then deletes the Firebase clients. */
+export async function stopEmulatorDevices() {
+  await Promise.all(devices.splice(0).map(disconnectDevice));
+  await deleteClients();
 }
 
 /** Creates a record on `device` and resolves with it after a sync pass. */

@@ -96,3 +96,9 @@ export async function startSyncDevice({
   for (const controller of [device.account, device.library, device.sync]) await controller.start();
   return device;
 }
+
+/** Takes `device` offline, and resolves when its last pass has ended. */
+export function disconnectDevice(device) {
+  device.setIsOnline(false);
+  return device.sync.requestSync();
+}

@@ -4,7 +4,13 @@ import { createFakeClock } from '../fakes/fakePlatform.js';
 import { createMemoryBackend } from '../fakes/fakeStorage.js';
 import { createPoints, START_MS } from './fixtures.js';
 import { createRandom } from './random.js';
-import { ROUTE_FIELDS, startSyncDevice, TRACK_FIELDS, WAYPOINT_FIELDS } from './syncDevice.js';
+import {
+  disconnectDevice,
+  ROUTE_FIELDS,
+  startSyncDevice,
+  TRACK_FIELDS,
+  WAYPOINT_FIELDS,
+} from './syncDevice.js';
 
 const REQUEST_NAMES = ['readRecord', 'updateRecord', 'writeChunk', 'readChunk', 'listChanges'];
 const FAILURE_PROBABILITY = 0.08;
@@ -149,6 +155,7 @@ export async function simulateTwoDevices({ seed, stepCount, user, remotes, waitB
     await phone.restartProcess();
   }
   for (const { device } of [...phones, ...phones]) await device.sync.requestSync();
+  await Promise.all(phones.map(({ device }) => disconnectDevice(device)));
   const deviceStates = await Promise.all(phones.map(({ device }) => describeDevice(device)));
   return { expectedRecords: sortById(expectedById.values()), deviceStates };
 }

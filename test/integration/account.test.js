@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { signOut } from 'firebase/auth';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
-import { selectUser } from '../../src/account/accountSlice.js';
+import {
+  selectIsDeletionRequested,
+  selectUser,
+  setIsDeletionRequested,
+} from '../../src/account/accountSlice.js';
 import { createProfileController } from '../../src/account/services/profileController.js';
 import { selectNotice } from '../../src/core/noticeSlice.js';
 import { updateRecording } from '../../src/recording/recordingSlice.js';
 import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
-import { deleteClients } from '../helpers/emulatorClient.js';
-import { startEmulatorDevice } from '../helpers/emulatorDevice.js';
+import { startEmulatorDevice, stopEmulatorDevices } from '../helpers/emulatorDevice.js';
 import { WAYPOINT_FIELDS } from '../helpers/syncDevice.js';
 import { waitUntil } from '../helpers/waitUntil.js';
 
@@ -19,7 +22,7 @@ async function startDeviceWithProfile(account) {
 }
 
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-afterAll(deleteClients);
+afterAll(stopEmulatorDevices);
 
 test('creates the profile of a new account with its display name', async () => {
   const device = await startDeviceWithProfile(null);
@@ -77,4 +80,25 @@ test('keeps pending records, with a notice, when the SDK ends the session', asyn
     'You were signed out',
   );
   expect(await device.platform.keyValue.getAllKeys()).toContain(`record/${id}`);
+});
+
+test('erases the device copy when the session ends after an unanswered deletion request', async () => {
+  const device = await startEmulatorDevice(await createAccount(), { isOnline: false });
+  const { id } = await device.library.createRecord(WAYPOINT_FIELDS);
+  device.store.dispatch(setIsDeletionRequested(true));
+
+  await signOut(device.firebase.auth);
+
+  await waitUntil(() => device.select(selectNotice));
+  expect(await device.platform.keyValue.getAllKeys()).not.toContain(`record/${id}`);
+});
+
+test('forgets a deletion request that never reached the server', async () => {
+  const device = await startEmulatorDevice(await createAccount());
+  device.store.dispatch(setIsDeletionRequested(true));
+
+  device.setIsForeground(true);
+
+  await waitUntil(() => !device.select(selectIsDeletionRequested));
+  expect(device.select(selectUser)).not.toBeNull();
 });

@@ -3,8 +3,12 @@ import { setLogLevel } from 'firebase/firestore';
 import { createFirestoreRemote } from '../../src/sync/services/firestoreRemote.js';
 import { selectRefusedRecords, selectSyncResult } from '../../src/sync/syncSlice.js';
 import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
-import { createClient, deleteClients } from '../helpers/emulatorClient.js';
-import { saveAndSync, startEmulatorDevice } from '../helpers/emulatorDevice.js';
+import { createClient } from '../helpers/emulatorClient.js';
+import {
+  saveAndSync,
+  startEmulatorDevice,
+  stopEmulatorDevices,
+} from '../helpers/emulatorDevice.js';
 import { createPoints } from '../helpers/fixtures.js';
 import { ROUTE_FIELDS, TRACK_FIELDS, WAYPOINT_FIELDS } from '../helpers/syncDevice.js';
 import { simulateTwoDevices } from '../helpers/syncSimulation.js';
@@ -28,7 +32,7 @@ beforeAll(() => {
   setLogLevel('silent');
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
-afterAll(deleteClients);
+afterAll(stopEmulatorDevices);
 
 test.each([30_000, 100_000])(
   'syncs %i points in two segments, some without ele or speed',
@@ -100,7 +104,6 @@ test('keeps a record that the rules refuse pending, and syncs the next', async (
 
   expect(device.select(selectRefusedRecords)).toEqual([refusedRecord]);
   expect(nextRecord.syncState).toBe('synced');
-  device.setIsOnline(false);
 });
 
 test('reports a record of a newer format and leaves it unchanged', async () => {
@@ -118,7 +121,6 @@ test('reports a record of a newer format and leaves it unchanged', async () => {
     failedDownloadCount: 1,
   });
   expect((await recordRef.get()).get('name')).toBe(WAYPOINT_FIELDS.name);
-  device.setIsOnline(false);
 });
 
 test('removes the chunks of a replaced line', async () => {

@@ -30,10 +30,11 @@ async function runSignOutHandler(handler) {
   }
 }
 
-function subscribeToDeletion(firestore, userId, onDeletion) {
+function subscribeToDeletionMarker(firestore, userId, onMarker) {
   return onSnapshot(
     doc(firestore, 'deletedUsers', userId),
-    (snapshot) => snapshot.get('completedAt') && onDeletion(),
+    { includeMetadataChanges: true },
+    (snapshot) => !snapshot.metadata.fromCache && onMarker(userId, snapshot.data()),
     (error) => console.warn(`Listener on deletedUsers/${userId} failed`, error),
   );
 }
@@ -46,6 +47,7 @@ export function createAccountController(runtime) {
   // The SDK reports a new user before it has a display name.
   let newDisplayName = null;
   let isSigningOut = false;
+  let isDeleting = false;
 
   function describeUser({ uid, email, displayName }) {
     const storedUser = selectUser(store.getState());
@@ -85,6 +87,23 @@ export function createAccountController(runtime) {
     await eraseDeviceData(userId);
   }
 
+  function handleDeletionMarker(userId, marker) {
+    if (marker?.completedAt) completeDeletion(userId).catch(console.error);
+    // A request that left no marker must not erase this device when the session ends later.
+    else if (!marker && !isDeleting) store.dispatch(setIsDeletionRequested(false));
+  }
+
+  async function requestDeletion() {
+    isDeleting = true;
+    try {
+      store.dispatch(setIsDeletionRequested(true));
+      await runtime.flushState();
+      await callFunction(firebase, 'deleteAccount');
+    } finally {
+      isDeleting = false;
+    }
+  }
+
   function assertNoRecording() {
     if (selectHasRecording(store.getState())) throw new Error('recording.status must be "none"');
   }
@@ -94,9 +113,7 @@ export function createAccountController(runtime) {
       if (!firebase) return;
       onAuthStateChanged(firebase.auth, handleAuthState);
       observeLiveSession(store, (userId) =>
-        subscribeToDeletion(firebase.firestore, userId, () =>
-          completeDeletion(userId).catch(console.error),
-        ),
+        subscribeToDeletionMarker(firebase.firestore, userId, handleDeletionMarker),
       );
     },
 
@@ -132,9 +149,7 @@ export function createAccountController(runtime) {
       const user = firebase.auth.currentUser;
       await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
       await Promise.all(signOutHandlers.map(runSignOutHandler));
-      store.dispatch(setIsDeletionRequested(true));
-      await runtime.flushState();
-      await callFunction(firebase, 'deleteAccount');
+      await requestDeletion();
       await completeDeletion(user.uid);
     },
   };
