@@ -8,10 +8,14 @@ import { updateRecording } from '../recording/recordingSlice.js';
 import { selectRecords } from '../tracks/librarySlice.js';
 import { setUser } from './accountSlice.js';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const openSettings = () => fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
 const signIn = ({ store }) => act(async () => store.dispatch(setUser(OWNER)));
 const saveTrack = ({ library }) => act(() => library.createRecord(TRACK_FIELDS, createPoints(10)));
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 function listRouteNames({ navigator }) {
   return navigator.containerRef.getRootState().routes.map(({ name }) => name);
