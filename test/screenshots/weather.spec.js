@@ -24,7 +24,7 @@ test('weather sheet', async ({ launchPhone }) => {
   const phone = await launchPhone();
   const { page } = phone;
   await moveMap(phone, { lat: 47.71, lon: -123.42 });
-  await expect(page.getByText(/° · Wind/)).toBeVisible();
+  await expect(page.getByText(/° · Wind \d/)).toBeVisible();
   await phone.saveScreenshot('weather-chip');
   await page.getByRole('button', { name: /^Weather & tides/ }).click();
   await expect(phone.getText('Tomorrow')).toBeVisible();

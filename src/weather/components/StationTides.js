@@ -19,7 +19,7 @@ import { TideChart } from './TideChart.js';
 import { TideDay } from './TideDay.js';
 import { ZoneNote } from './ZoneNote.js';
 
-export const TIDE_CARD_HEIGHT = 330;
+export const TIDE_CARD_HEIGHT = 370;
 
 function CurrentTide({ extremes, nowMs }) {
   const { heightM, isRising, nextExtreme } = getTideAt(extremes, nowMs);

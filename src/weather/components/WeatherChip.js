@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { openSheet, selectCamera } from '../../map/mapSlice.js';
 import { Chip } from '../../ui/Chip.js';
-import { formatCount, formatTemperature } from '../../ui/formatUnits.js';
+import { formatCount, formatTemperature, UNKNOWN_VALUE } from '../../ui/formatUnits.js';
 import { colors } from '../../ui/theme.js';
 import { useNow } from '../../ui/useNow.js';
 import { useUnits } from '../../ui/useUnits.js';
@@ -22,8 +22,14 @@ function getIcon({ hour, alertLabel, status, position }) {
   return hour ? getConditionIcon(hour, position) : DEFAULT_ICON;
 }
 
-function formatLabel({ hour, alertLabel, hasPanel, units }) {
-  if (!hour) return alertLabel ?? 'Weather';
+/** While loading, the label keeps about its final width, so that the other chips stay in place. */
+function formatMissingLabel(status, hasPanel) {
+  if (status !== 'loading') return 'Weather';
+  return hasPanel ? `${UNKNOWN_VALUE}°` : `${UNKNOWN_VALUE}° · Wind ${UNKNOWN_VALUE}`;
+}
+
+function formatLabel({ hour, alertLabel, status, hasPanel, units }) {
+  if (!hour) return alertLabel ?? formatMissingLabel(status, hasPanel);
   const hasWind = !hasPanel && hour.windSpeedMps !== null;
   const windLabel = hasWind ? `Wind ${formatWindFigure(hour.windSpeedMps, units)}` : null;
   return [formatDegrees(hour.temperatureC, units), alertLabel ?? windLabel]
@@ -48,7 +54,7 @@ export function WeatherChip({ hasPanel }) {
       isFloating
       icon={icon.name}
       iconColor={icon.color}
-      label={formatLabel({ hour, alertLabel, hasPanel, units })}
+      label={formatLabel({ hour, alertLabel, status: forecast.status, hasPanel, units })}
       aria-label={['Weather & tides', spokenTemperature, alertLabel].filter(Boolean).join(', ')}
       onPress={() => dispatch(openSheet({ name: 'weather' }))}
     />

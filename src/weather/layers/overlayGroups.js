@@ -119,7 +119,7 @@ export function createRoadSource(roads) {
 function createRoadLayers(opacity) {
   const createLineLayer = (id, color, width) => ({
     id,
-    level: 'overlay',
+    level: 'area',
     type: 'line',
     minzoom: MIN_ROAD_MAP_ZOOM,
     layout: { 'line-cap': 'round', 'line-join': 'round' },
