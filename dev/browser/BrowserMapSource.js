@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { createContext, memo, useContext, useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 
 export const MapContext = createContext(null);
 
@@ -22,7 +22,8 @@ function addImages(map, images) {
   };
 }
 
-export const MapSource = memo(function MapSource({ id, source, layers, images, onPress }) {
+// Not memoized: inside memo(), React 19.2 keeps the first render's useEffectEvent callbacks.
+export function MapSource({ id, source, layers, images, onPress }) {
   const map = useContext(MapContext);
   const layerKey = layers.map((layer) => `${layer.id}<${layer.beforeId}`).join();
   const data = source?.data;
@@ -56,4 +57,4 @@ export const MapSource = memo(function MapSource({ id, source, layers, images, o
   useEffect(() => void (data && map.getSource(id).setData(data)), [map, id, data]);
   useEffect(() => map.on('click', (event) => handleClick(event)).unsubscribe, [map]);
   return null;
-});
+}

@@ -121,6 +121,17 @@ test.each([
   expect(listGroupNames(readStyle(runtime))).toEqual(expectedNames);
 });
 
+test.each(BASE_MAPS)('$title and its overlays stay below routes and tracks', async ({ id }) => {
+  const runtime = await renderLayers();
+
+  await dispatchActions(runtime, [setBaseMap(id), ...TILE_OVERLAYS.map(showOverlay)]);
+
+  const topLayerIds = readStyle(runtime)
+    .layers.slice(-4)
+    .map((layer) => layer.id);
+  expect(topLayerIds).toEqual(['level-area', 'level-route', 'level-track', 'level-point']);
+});
+
 test('a preview map draws no overlay', async () => {
   const runtime = await renderLayers({ showsOverlays: false });
 
