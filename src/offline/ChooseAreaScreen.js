@@ -6,6 +6,7 @@ import { MapAttribution } from '../map/catalog/MapAttribution.js';
 import { MapCanvas } from '../map/components/MapCanvas.js';
 import { selectCamera } from '../map/mapSlice.js';
 import { AppText } from '../ui/AppText.js';
+import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';
 import { layoutStyles } from '../ui/Row.js';
 import { Screen } from '../ui/Screen.js';
@@ -14,6 +15,7 @@ import { useUnits } from '../ui/useUnits.js';
 import { ReadyAreaOutlines } from './components/AreaOutlines.js';
 import { SelectionFrame } from './components/SelectionFrame.js';
 import { SizeEstimate } from './components/SizeEstimate.js';
+import { FAILURES } from './downloadFailures.js';
 import { formatDimensions } from './formatArea.js';
 import { useDownloadPlan } from './hooks/useDownloadPlan.js';
 import { getBoundsFrame, getFrameBounds } from './selectionFrame.js';
@@ -45,7 +47,12 @@ function SelectionFooter({ bbox, params, onConfirm }) {
   const plan = useDownloadPlan({ bbox, layerIds: params.layerIds, detail: params.detail });
   return (
     <>
-      <SizeEstimate plan={plan} detail={formatDimensions(bbox, units)} />
+      {plan.refusal && (
+        <View style={styles.refusal}>
+          <Banner isFloating message={FAILURES[plan.refusal].message} />
+        </View>
+      )}
+      <SizeEstimate plan={plan} caption={formatDimensions(bbox, units)} />
       <Button label="Use this area" onPress={onConfirm} />
     </>
   );
@@ -64,15 +71,16 @@ export function ChooseAreaScreen({ navigation, route: { params = {} } }) {
     const viewport = { width: layout.width, height: layout.height };
     const mapCamera = selectCamera(store.getState());
     setSelection((current) =>
-      current ? { ...current, viewport } : createSelection(params.bbox, mapCamera, viewport),
+      current?.isModified
+        ? { ...current, viewport }
+        : createSelection(params.bbox, mapCamera, viewport),
     );
   }
 
-  // An area is aligned with north, so the map turns back after a rotation.
   function handleCameraIdle(camera) {
-    updateSelection(
-      Math.abs(camera.bearing) > 0.1 ? { camera, target: { bearing: 0 } } : { camera },
-    );
+    // An area is aligned with north, so the map turns back after a rotation.
+    if (Math.abs(camera.bearing) > 0.1) updateSelection({ target: { bearing: 0 } });
+    updateSelection(camera.isUserGesture ? { camera, isModified: true } : { camera });
   }
 
   const confirmArea = () => navigation.popTo('NewOfflineArea', { bbox }, { merge: true });
@@ -95,7 +103,9 @@ export function ChooseAreaScreen({ navigation, route: { params = {} } }) {
             <SelectionFrame
               frame={frame}
               viewport={selection.viewport}
-              onResize={(resizedFrame) => updateSelection({ frame: resizedFrame })}
+              onResize={(resizedFrame) =>
+                updateSelection({ frame: resizedFrame, isModified: true })
+              }
             />
             <View style={styles.attribution}>
               <MapAttribution />
@@ -109,5 +119,14 @@ export function ChooseAreaScreen({ navigation, route: { params = {} } }) {
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // It floats above the footer; a taller footer would shrink the frame and so change the estimate.
+  refusal: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: '100%',
+    marginBottom: spacing.xxl + spacing.lg,
+    pointerEvents: 'none',
+  },
   attribution: { position: 'absolute', alignSelf: 'center', bottom: spacing.sm },
 });

@@ -82,8 +82,9 @@ export function NewAreaScreen({ navigation, route: { params } }) {
     <>
       <SizeEstimate
         plan={plan}
-        detail={Number.isFinite(plan.freeBytes) ? `${formatBytes(plan.freeBytes)} free` : ''}
+        caption={Number.isFinite(plan.freeBytes) ? `${formatBytes(plan.freeBytes)} free` : ''}
       />
+      <FieldError error={FAILURES[plan.refusal]?.message} />
       <Button
         icon="download"
         label="Download"

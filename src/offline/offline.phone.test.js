@@ -35,7 +35,7 @@ test('downloads the surroundings of a route with the active layers, then reports
   expect(area).toMatchObject({ name: 'Ridge', layers: ['topo', 'watersheds'] });
   expect(points.every((point) => containsPosition(area.bbox, point))).toBe(true);
   await act(async () => store.dispatch(setBaseMap('satellite')));
-  expect(screen.getByText(/^Not covered: the Satellite map/)).toBeOnTheScreen();
+  expect(screen.getByText('Not covered by an offline Satellite map')).toBeOnTheScreen();
 });
 
 test('refuses an area over 2 GB in the form', async () => {

@@ -28,11 +28,14 @@ test('offline areas', async ({ launchPhone }) => {
   await phone.getLabel('Name').fill(LONG_NAME);
   await phone.getLabel('Satellite').click();
   await phone.pressButton('Adjust');
-  await phone.waitForMaps();
-  await page.evaluate(() => {
-    const containers = [...document.querySelectorAll('.maplibregl-map')];
-    containers.findLast((container) => container.checkVisibility()).map.setZoom(7);
-  });
+  await phone.saveScreenshot('offline-adjust');
+  await page.mouse.move(180, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(page.getByText(/allows in one download|at most 2 GB/)).toBeVisible({
+      timeout: 1500,
+    });
+  }).toPass();
   await phone.saveScreenshot('offline-too-large');
   await phone.pressButton('Back');
   await page.route('**/topo/12/**', (route) =>

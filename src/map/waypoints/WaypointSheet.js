@@ -70,7 +70,7 @@ function WaypointEditor({ waypoint, position, onClose }) {
       onBack={requestClose}
     >
       <SheetHeader
-        title={waypoint ? waypoint.name : 'New waypoint'}
+        title={waypoint ? 'Waypoint' : 'New waypoint'}
         actionLabel="Close"
         onAction={requestClose}
       />

@@ -22,13 +22,13 @@ function describeUnfinishedArea(area) {
 
 function describeCoverage(fraction, baseMapTitle) {
   if (fraction === 1) {
-    const subtitle = `Covered: the ${baseMapTitle} map works offline`;
+    const subtitle = `Covered · ${baseMapTitle} works offline`;
     return { icon: 'check-circle', iconColor: colors.success, subtitle };
   }
   const subtitle =
     fraction === 0
-      ? `Not covered: the ${baseMapTitle} map needs a connection`
-      : `Partly covered: ${Math.floor(fraction * 100)}% works offline`;
+      ? `Not covered by an offline ${baseMapTitle} map`
+      : `Partly covered · ${Math.floor(fraction * 100)}% works offline`;
   return { icon: 'download', subtitle };
 }
 

@@ -5,6 +5,8 @@ const RANGE_SIZE = 256;
 const RANGE_COUNT = 256;
 // Latin, Greek, Cyrillic, Hebrew and Arabic, then Vietnamese, punctuation and letterlike symbols.
 const DOWNLOADED_RANGE_INDEXES = [0, 1, 2, 3, 4, 5, 6, 30, 32, 33];
+// Writes are synchronous on the phone, so touch events are let in between groups of them.
+const WRITES_PER_TASK = 16;
 
 const formatRange = (index) => `${index * RANGE_SIZE}-${(index + 1) * RANGE_SIZE - 1}`;
 
@@ -29,10 +31,11 @@ export async function writeEmptyGlyphRanges(files) {
     const directory = `${GLYPHS_DIRECTORY}/${font}`;
     const storedNames = new Set(await files.listDirectory(directory));
     const names = Array.from({ length: RANGE_COUNT }, (_, index) => `${formatRange(index)}.pbf`);
-    await Promise.all(
-      names
-        .filter((name) => !storedNames.has(name))
-        .map((name) => files.writeFile(`${directory}/${name}`, '')),
-    );
+    const missingNames = names.filter((name) => !storedNames.has(name));
+    for (let index = 0; index < missingNames.length; index += WRITES_PER_TASK) {
+      const taskNames = missingNames.slice(index, index + WRITES_PER_TASK);
+      await Promise.all(taskNames.map((name) => files.writeFile(`${directory}/${name}`, '')));
+      await new Promise((resolve) => setTimeout(resolve));
+    }
   }
 }
