@@ -1,4 +1,5 @@
 import {
+  findEdge,
   getBearingDegrees,
   getCumulativeDistancesM,
   getPositionAlong,
@@ -33,13 +34,8 @@ function createPathModel(points) {
   /** The path is travelled out and back, so any `travelledM` is valid. */
   return function getState(travelledM) {
     const distanceM = lengthM - Math.abs((travelledM % (2 * lengthM)) - lengthM);
-    const index = Math.max(
-      1,
-      distancesM.findIndex((value) => value >= distanceM),
-    );
-    const fraction =
-      (distanceM - distancesM[index - 1]) / (distancesM[index] - distancesM[index - 1]);
-    const [fromEle, toEle] = [points[index - 1].ele ?? 0, points[index].ele ?? 0];
+    const { index, fraction } = findEdge(distancesM, distanceM);
+    const [fromEle, toEle] = [points[index].ele ?? 0, points[index + 1].ele ?? 0];
     return {
       ...getPositionAlong(points, distancesM, distanceM),
       ele: fromEle + (toEle - fromEle) * fraction,

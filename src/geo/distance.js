@@ -64,10 +64,10 @@ export function getLineLengthM(points) {
   return getCumulativeDistancesM(points)[points.length - 1] ?? 0;
 }
 
-/** Returns the position `distanceM` along the line, given its cumulative `distancesM`. */
-export function getPositionAlong(points, distancesM, distanceM) {
+/** Returns the edge `distanceM` along a line: the `index` of its first point, and the `fraction` of it. */
+export function findEdge(distancesM, distanceM) {
   let lowIndex = 0;
-  let highIndex = points.length - 1;
+  let highIndex = distancesM.length - 1;
   while (highIndex - lowIndex > 1) {
     const middleIndex = (lowIndex + highIndex) >> 1;
     if (distancesM[middleIndex] <= distanceM) lowIndex = middleIndex;
@@ -75,9 +75,11 @@ export function getPositionAlong(points, distancesM, distanceM) {
   }
   const stepM = distancesM[highIndex] - distancesM[lowIndex];
   const fraction = stepM > 0 ? (distanceM - distancesM[lowIndex]) / stepM : 0;
-  return interpolatePosition(
-    points[lowIndex],
-    points[highIndex],
-    Math.min(1, Math.max(0, fraction)),
-  );
+  return { index: lowIndex, fraction: Math.min(1, Math.max(0, fraction)) };
+}
+
+/** Returns the position `distanceM` along the line, given its cumulative `distancesM`. */
+export function getPositionAlong(points, distancesM, distanceM) {
+  const { index, fraction } = findEdge(distancesM, distanceM);
+  return interpolatePosition(points[index], points[index + 1] ?? points[index], fraction);
 }

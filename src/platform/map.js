@@ -57,6 +57,7 @@ export function MapView({
   mapStyle,
   camera,
   isInteractive,
+  isEmbedded,
   onCameraMove,
   onCameraIdle,
   onPress,
@@ -95,7 +96,7 @@ export function MapView({
       ref={mapRef}
       mapStyle={mapStyle}
       // A surface view ignores the rounded corners of the card around a preview.
-      androidView={isInteractive ? 'surface' : 'texture'}
+      androidView={isEmbedded ? 'texture' : 'surface'}
       attribution={false}
       logo={false}
       compass={false}

@@ -7,7 +7,7 @@ import { MapCanvas } from './MapCanvas.js';
 export function MapPreview({ height, isInteractive = false, ...props }) {
   return (
     <View style={[styles.preview, { height }]}>
-      <MapCanvas isInteractive={isInteractive} {...props} />
+      <MapCanvas isEmbedded isInteractive={isInteractive} {...props} />
       <View style={styles.attribution}>
         <MapAttribution />
       </View>
