@@ -127,12 +127,18 @@ describe('point values', () => {
     expect(parsePoint(`<time>${time}</time>`).t).toBe(Date.UTC(2027, 0, 9, 16));
   });
 
-  test.each(['0001-01-01T00:00:00Z', '1970-01-01T00:00:00Z', '09/01/2027'])(
+  test.each(['0001-01-01T00:00:00Z', '1970-01-01T00:00:05Z', '9999-12-31T00:00:00Z', '09/01/2027'])(
     'treats the time %s as unknown',
     (time) => {
       expect(parsePoint(`<time>${time}</time>`).t).toBeUndefined();
     },
   );
+
+  test('rejects a time with a long run of spaces without backtracking', () => {
+    expect(
+      parsePoint(`<time>2027-01-09T16:00:00${' '.repeat(1_000_000)}x</time>`).t,
+    ).toBeUndefined();
+  });
 
   test('keeps file order when times repeat or go back', () => {
     const points = [5, 5, 1].map(

@@ -46,7 +46,12 @@ test('GPX import', async ({ launchPhone }) => {
   await phone.saveScreenshot('import-reading');
   await phone.page.getByRole('checkbox', { name: /Day one/ }).click();
   await phone.saveScreenshot('import-choosing');
-  await phone.pressButton('Import 6');
+  await phone.pressButton('Import 6 items');
   await expect(phone.getText('Imported 1 track, 1 route and 4 waypoints')).toBeVisible();
   await phone.saveScreenshot('import-done');
+
+  await phone.page.getByRole('alert').click();
+  await importFile(phone, 'Import', 'ridge.gpx', `<gpx>${createTrack('Ridge', 200, true)}</gpx>`);
+  await expect(phone.getButton('Follow')).toBeVisible();
+  await phone.saveScreenshot('import-opened');
 });

@@ -90,7 +90,7 @@ describe('from Tracks', () => {
     const runtime = await importContent(COLLECTION);
 
     fireEvent.press(await screen.findByRole('checkbox', { name: /North/ }));
-    await pressButton('Import 2');
+    await pressButton('Import 2 items');
 
     await waitForNotice(runtime, 'Imported 1 route and 1 waypoint');
     expect(listRecords(runtime)).toMatchObject([
@@ -114,7 +114,7 @@ describe('from Tracks', () => {
       .mockImplementationOnce(writeFile)
       .mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await pressButton('Import 3');
+    await pressButton('Import 3 items');
     await screen.findByText(/^Only 1 route could be saved/);
     await pressButton('Retry');
 

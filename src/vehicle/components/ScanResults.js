@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../ui/Button.js';
 import { ListCard } from '../../ui/Card.js';
@@ -57,7 +58,10 @@ export function ScanResults() {
   const emptyTexts = isScanning ? TEXTS.scanning : TEXTS.noneFound;
   return (
     <>
-      <EmptyState {...(adapters.length > 0 ? TEXTS.found : emptyTexts)} />
+      {/* The wrapper stops EmptyState from growing, so rows stay put as devices are found. */}
+      <View>
+        <EmptyState {...(adapters.length > 0 ? TEXTS.found : emptyTexts)} />
+      </View>
       <DeviceList
         title="Adapters"
         devices={adapters}

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Chip } from '../../ui/Chip.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
 import { SectionHeader } from '../../ui/SectionHeader.js';
-import { colors } from '../../ui/theme.js';
+import { colors, spacing } from '../../ui/theme.js';
 import { READINGS } from '../readings.js';
 import {
   MAX_STRIP_READING_COUNT,
@@ -25,7 +25,7 @@ export function StripPicker() {
         title="Show on the map"
         detail={`${stripKeys.length} of ${MAX_STRIP_READING_COUNT}`}
       />
-      <Row style={[layoutStyles.wrap, styles.chips]}>
+      <Row gap={0} style={[layoutStyles.wrap, styles.chips]}>
         {offeredKeys.map((key) => {
           const isSelected = stripKeys.includes(key);
           return (
@@ -47,4 +47,4 @@ export function StripPicker() {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

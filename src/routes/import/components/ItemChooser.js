@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { Banner } from '../../../ui/Banner.js';
 import { Button } from '../../../ui/Button.js';
 import { ListCard } from '../../../ui/Card.js';
-import { formatCount, formatNumber } from '../../../ui/formatUnits.js';
+import { formatCount } from '../../../ui/formatUnits.js';
 import { ListRow } from '../../../ui/ListRow.js';
 import { layoutStyles, Row } from '../../../ui/Row.js';
 import { getCheckboxProps, LineList } from './LineList.js';
 
 const WAYPOINT_NAME_COUNT = 3;
+// Below a longer list, the buttons would be off a small screen.
+const MAX_SHORT_LIST_LENGTH = 3;
 
 function summarizeWaypoints(waypoints) {
   const names = waypoints.slice(0, WAYPOINT_NAME_COUNT).map(({ name }) => name);
@@ -19,6 +21,7 @@ export function ItemChooser({ lines, waypoints, onConfirm }) {
   const [selectedLines, setSelectedLines] = useState(() => new Set(lines));
   const [areWaypointsSelected, setAreWaypointsSelected] = useState(true);
   const areAllLinesSelected = selectedLines.size === lines.length;
+  const isLongList = lines.length > MAX_SHORT_LIST_LENGTH;
   const items = [
     ...lines.filter((line) => selectedLines.has(line)),
     ...(areWaypointsSelected ? waypoints : []),
@@ -30,6 +33,25 @@ export function ItemChooser({ lines, waypoints, onConfirm }) {
     setSelectedLines(nextLines);
   }
 
+  const actions = (
+    <Row>
+      {lines.length > 1 && (
+        <Button
+          variant="secondary"
+          label={areAllLinesSelected ? 'Select none' : 'Select all'}
+          style={layoutStyles.fill}
+          onPress={() => setSelectedLines(new Set(areAllLinesSelected ? [] : lines))}
+        />
+      )}
+      <Button
+        label={`Import ${formatCount(items.length, 'item')}`}
+        disabled={items.length === 0}
+        style={layoutStyles.fill}
+        onPress={() => onConfirm(items)}
+      />
+    </Row>
+  );
+
   return (
     <>
       {lines.length === 0 && (
@@ -39,22 +61,7 @@ export function ItemChooser({ lines, waypoints, onConfirm }) {
           title="This file contains no line, only waypoints."
         />
       )}
-      <Row>
-        {lines.length > 1 && (
-          <Button
-            variant="secondary"
-            label={areAllLinesSelected ? 'Select none' : 'Select all'}
-            style={layoutStyles.fill}
-            onPress={() => setSelectedLines(new Set(areAllLinesSelected ? [] : lines))}
-          />
-        )}
-        <Button
-          label={`Import ${formatNumber(items.length)}`}
-          disabled={items.length === 0}
-          style={layoutStyles.fill}
-          onPress={() => onConfirm(items)}
-        />
-      </Row>
+      {isLongList && actions}
       {lines.length > 0 && (
         <LineList lines={lines} selectedLines={selectedLines} onLinePress={toggleLine} />
       )}
@@ -69,6 +76,7 @@ export function ItemChooser({ lines, waypoints, onConfirm }) {
           />
         </ListCard>
       )}
+      {!isLongList && actions}
     </>
   );
 }
