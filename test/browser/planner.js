@@ -19,6 +19,7 @@ export async function planRoute(phone, stops) {
 }
 
 export async function waitForRoute(phone) {
+  await expect(phone.getButton('Save route')).toBeEnabled();
   await expect(phone.getButton('Save route')).toHaveAttribute('aria-busy', 'false');
 }
 

@@ -5,6 +5,12 @@ import { findIslandPath } from '../fakes/wayGraph.js';
 
 const TRAIL = findIslandPath(readIsland(), 'Kestrel Trailhead', 'Osprey Peak');
 const STOPS = [0, 0.35, 0.7, 1].map((fraction) => TRAIL[Math.round((TRAIL.length - 1) * fraction)]);
+const GPX_POINTS = TRAIL.map(({ lat, lon }) => `<rtept lat="${lat}" lon="${lon}"/>`);
+const GPX_FILE = {
+  name: 'osprey.gpx',
+  mimeType: 'application/gpx+xml',
+  buffer: Buffer.from(`<gpx><rte>${GPX_POINTS.join('')}</rte></gpx>`),
+};
 const REMOTE_STOP = { lat: 47.795, lon: -123.44 };
 const LONG_NAME = 'Osprey Peak from Kestrel Trailhead by the long north-west ridge and back again';
 
@@ -12,6 +18,12 @@ test('planner', async ({ launchPhone }) => {
   const phone = await launchPhone({ controls: { isStill: true } });
   await phone.pressButton('Plan route');
   await phone.saveScreenshot('planner-empty');
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.pressButton('Import GPX');
+  await (await fileChooser).setFiles(GPX_FILE);
+  await waitForRoute(phone);
+  await phone.saveScreenshot('planner-imported');
+  await phone.pressButton('Clear route');
   await phone.pressButton('Close planner');
   await planRoute(phone, STOPS);
   await phone.saveScreenshot('planner-route');

@@ -1,13 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { showOnMap } from '../../map/showOnMap.js';
+import { AccessoryBar } from '../../ui/AccessoryBar.js';
 import { AppText } from '../../ui/AppText.js';
 import { formatDistance } from '../../ui/formatUnits.js';
 import { Icon } from '../../ui/Icon.js';
 import { layoutStyles } from '../../ui/Row.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { colors, sizes, spacing } from '../../ui/theme.js';
-import { Touchable } from '../../ui/Touchable.js';
+import { colors } from '../../ui/theme.js';
 import { useUnits } from '../../ui/useUnits.js';
 import { describeRouteDirection } from '../describeRouteDirection.js';
 import { selectFollowStatus, selectSession } from '../followSlice.js';
@@ -28,10 +27,7 @@ export function FollowBar() {
   const { isOffRoute } = status;
   const color = isOffRoute ? colors.darkText : colors.text;
   return (
-    <Touchable
-      style={[styles.bar, isOffRoute && styles.warning]}
-      onPress={() => showOnMap(runtime)}
-    >
+    <AccessoryBar isWarning={isOffRoute} onPress={() => showOnMap(runtime)}>
       <Icon
         name={isOffRoute ? 'alert' : 'navigation'}
         size={16}
@@ -40,20 +36,6 @@ export function FollowBar() {
       <AppText variant="label" color={color} numberOfLines={1} style={layoutStyles.fill}>
         {describeStatus(status, session.name, units)}
       </AppText>
-      <Icon name="chevron-right" size={20} color={isOffRoute ? color : colors.mutedText} />
-    </Touchable>
+    </AccessoryBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    backgroundColor: colors.card,
-  },
-  warning: { backgroundColor: colors.warning },
-});

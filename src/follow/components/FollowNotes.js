@@ -4,6 +4,7 @@ import { getSunTimes } from '../../geo/sunTimes.js';
 import { LocationBanner } from '../../map/location/LocationBanner.js';
 import { selectCanUseBackground, selectLocationProblem } from '../../map/location/locationSlice.js';
 import { useGpsQuality } from '../../recording/hooks/useGpsQuality.js';
+import { selectRecordingStatus } from '../../recording/recordingSlice.js';
 import { AppText } from '../../ui/AppText.js';
 import { formatClockTime } from '../../ui/formatTime.js';
 import { IconLabel } from '../../ui/IconLabel.js';
@@ -31,11 +32,16 @@ export function SunsetNote({ nowMs, arrivalMs }) {
   );
 }
 
+/** The Recording panel reports a location problem and, unless paused, the signal. */
 export function SignalNote() {
+  const recordingStatus = useSelector(selectRecordingStatus);
   const hasLocationProblem = useSelector(selectLocationProblem) !== null;
   const label = SIGNAL_TEXTS[useGpsQuality()];
-  if (hasLocationProblem) return <LocationBanner purpose="to follow this route" />;
-  return label && <IconLabel icon="satellite-variant" color={colors.warning} label={label} />;
+  if (hasLocationProblem) {
+    return recordingStatus === 'none' && <LocationBanner purpose="to follow this route" />;
+  }
+  if (!label || recordingStatus === 'recording') return null;
+  return <IconLabel icon="satellite-variant" color={colors.warning} label={label} />;
 }
 
 export function ScreenOnNote() {

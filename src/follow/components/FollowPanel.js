@@ -76,8 +76,7 @@ function GuidancePanel({ session, isCompact, onReverse, onEnd }) {
           <FollowProgress lengthM={session.lengthM} isCompact={isCompact} />
         </View>
       </View>
-      {/* A compact panel sits below the Recording panel, which reports the signal. */}
-      {!isCompact && <SignalNote />}
+      <SignalNote />
       <ScreenOnNote />
       {isConfirming && (
         <ConfirmSheet
