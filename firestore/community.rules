@@ -33,7 +33,7 @@
 
       function hasStoredPhotos(post) {
         let count = post.photoUrls.size();
-        return post.photoUrls is list && count <= 4
+        return post.photoUrls is list && count <= 4 && post.photoUrls.toSet().size() == count
           && (count == 0 ? post.thumbnail == null : isBytes(post.thumbnail, 30000))
           && (count < 1 || isStoredPhoto(post.photoUrls[0]))
           && (count < 2 || isStoredPhoto(post.photoUrls[1]))

@@ -70,7 +70,7 @@ describe('creating a post', () => {
     ['a createdAt chosen by the client', { createdAt: new Timestamp(4e9, 0) }],
     ['an unknown field', { isPinned: true }],
     ['another formatVersion', { formatVersion: 2 }],
-    ['5 photos', withPhotoUrls(Array(5).fill(PHOTO_PATH))],
+    ['the same photo twice', withPhotoUrls([PHOTO_PATH, PHOTO_PATH])],
     ['a photo that is not uploaded', withPhotoUrls([PHOTO_PATH, `${POST_PATH}/photos/absent`])],
     ["another post's photo", withPhotoUrls(['posts/reader_first/photos/cover'])],
     ['a thumbnail over 30 KB', { ...ATTACHMENT_FIELDS, thumbnail: createBytes(30_001) }],
@@ -85,6 +85,14 @@ describe('creating a post', () => {
     const { [field]: omittedValue, ...data } = createPostData();
 
     await assertFails(setDoc(getPostReference('author'), data));
+  });
+
+  test('refuses 5 photos and accepts 4', async () => {
+    const photoUrls = [1, 2, 3, 4, 5].map((number) => `${PHOTO_PATH}${number}`);
+    for (const path of photoUrls) await seedDocument(path, createPhotoData());
+
+    await assertFails(createPost(withPhotoUrls(photoUrls)));
+    await assertSucceeds(createPost(withPhotoUrls(photoUrls.slice(0, 4))));
   });
 
   test("refuses an id with another user's prefix", async () => {

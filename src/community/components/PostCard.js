@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start' },
   text: { flex: 1, gap: 2 },
   excerpt: { fontSize: 14, lineHeight: 20 },
-  age: { flexShrink: 0 },
+  age: { flexShrink: 0, marginRight: spacing.xs },
 });

@@ -39,6 +39,17 @@ function LineDetails({ title, points, onCursorChange }) {
 
   return (
     <>
+      <Row>
+        <FollowButton line={{ name, points }} style={layoutStyles.fill} />
+        <Button
+          variant="secondary"
+          icon="bookmark-outline"
+          label="Save as route"
+          isLoading={isSaving}
+          style={layoutStyles.shrink}
+          onPress={saveRoute}
+        />
+      </Row>
       <Card style={styles.details}>
         <StatRow>
           <Stat isSmall label="Distance" value={formatDistance(distanceM, units)} />
@@ -52,17 +63,6 @@ function LineDetails({ title, points, onCursorChange }) {
           onCursorChange={onCursorChange}
         />
       </Card>
-      <Row>
-        <FollowButton line={{ name, points }} style={layoutStyles.fill} />
-        <Button
-          variant="secondary"
-          icon="bookmark-outline"
-          label="Save as route"
-          isLoading={isSaving}
-          style={layoutStyles.shrink}
-          onPress={saveRoute}
-        />
-      </Row>
     </>
   );
 }
