@@ -41,7 +41,7 @@ function CircleContent({ circle, isDisabled }) {
     return (
       <GuestState
         icon="account-group"
-        title="Keep your people on the map"
+        title="See where everyone is"
         message="Sign in to share your location with family and friends, and to see theirs."
       />
     );

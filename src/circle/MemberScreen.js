@@ -54,7 +54,7 @@ function MemberDetails({ member }) {
       icon="pause"
       iconColor={colors.warning}
       title="Paused"
-      message={`Sharing has been off since ${formatTimestamp(member.seenAtMs, nowMs)}. ${member.name} appears on the map when it is on again.`}
+      message={`There is no position to show. Sharing has been off since ${formatTimestamp(member.seenAtMs, nowMs)}.`}
     />
   ) : (
     <EmptyState

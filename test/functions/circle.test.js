@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { generateInviteCode } from '../../functions/circle/generateInviteCode.js';
 import * as circleFunctions from '../../functions/circle/index.js';
 import { removeUserFromCircles } from '../../functions/circle/removeUserFromCircles.js';
 import { callFunction } from '../../src/core/firebase.js';
@@ -7,6 +8,12 @@ import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
 import { createClient, deleteClients } from '../helpers/emulatorClient.js';
 import { ORIGIN } from '../helpers/fixtures.js';
 import { waitUntil } from '../helpers/waitUntil.js';
+
+jest.mock('../../functions/circle/generateInviteCode.js', () => ({
+  generateInviteCode: jest.fn(
+    jest.requireActual('../../functions/circle/generateInviteCode.js').generateInviteCode,
+  ),
+}));
 
 // The handlers run in this process, against the Firestore emulator. The Functions emulator would
 // start one process for each simultaneous request.
@@ -92,6 +99,15 @@ describe('createInvite', () => {
     const { inviteCode, inviteExpiresAt } = await readCircle();
     expect(inviteCode).toBe(invite.code);
     expect((inviteExpiresAt.toMillis() - Date.now()) / 3_600_000).toBeCloseTo(48, 1);
+  });
+
+  test('never reuses the code of another circle', async () => {
+    const otherInvite = await seedCircle([outsider]);
+    generateInviteCode.mockReturnValueOnce(otherInvite.code);
+
+    const invite = await runFunction(owner, 'createInvite', { circleId });
+
+    expect(invite.code).not.toBe(otherInvite.code);
   });
 
   test('cancels the previous code', async () => {

@@ -7,7 +7,7 @@ export function NoCircleState() {
   return (
     <EmptyState
       icon="account-group"
-      title="Keep your people on the map"
+      title="See where everyone is"
       message="See each other on the trail, the water or the road, in a private circle of up to 12."
     >
       <CircleEntryButton Sheet={CreateCircleSheet} icon="plus" label="Create a circle" />

@@ -39,9 +39,7 @@ export function WidgetSettings() {
         <WidgetPreview />
         <View style={styles.description}>
           <AppText variant="label">{CHOICE_DESCRIPTIONS[choice]}</AppText>
-          <AppText variant="secondary">
-            To add it, touch and hold your home screen and choose Headland from the widgets.
-          </AppText>
+          <AppText variant="secondary">Touch and hold your home screen to add it.</AppText>
         </View>
       </LinearGradient>
     </>
