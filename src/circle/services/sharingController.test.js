@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createFakeCircleBackend } from '../../../test/fakes/fakeCircleBackend.js';
 import { createFakeClock, createFakePlatform } from '../../../test/fakes/fakePlatform.js';
 import { createMemoryBackend } from '../../../test/fakes/fakeStorage.js';
@@ -204,6 +205,27 @@ describe('pausing', () => {
     await dispatch(setUser(MORGAN));
     expect(listWriteTimesS()).toEqual(['pause']);
   });
+});
+
+test('after any sequence of events, a pause is the last write', async () => {
+  const events = {
+    start: () => dispatch(startSharing(FAMILY.id)),
+    pause: () => dispatch(pauseSharing()),
+    goOffline: () => dispatch(setIsOnline(false)),
+    goOnline: () => dispatch(setIsOnline(true)),
+    travel: () => travel({ durationS: 30 }),
+    restart: () => startProcess({ isOnline: false }),
+  };
+  const eventNames = fc.array(fc.constantFrom(...Object.keys(events)), { maxLength: 12 });
+  const property = fc.asyncProperty(eventNames, async (names) => {
+    for (const name of [...names, 'pause']) await events[name]();
+    const writeCount = backend.writes.length;
+    await events.goOnline();
+    await events.travel();
+    expect(listWriteTimesS().at(-1)).toBe('pause');
+    expect(backend.writes.slice(writeCount).filter(({ position }) => position)).toEqual([]);
+  });
+  await fc.assert(property, { seed: 7, numRuns: 50 });
 });
 
 describe('observing', () => {
