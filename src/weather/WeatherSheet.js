@@ -1,5 +1,6 @@
 import { MapSheet } from '../map/components/MapSheet.js';
 import { AppText } from '../ui/AppText.js';
+import { SLIDER_SHEET_PROPS } from '../ui/Slider.js';
 import { useNow } from '../ui/useNow.js';
 import { ForecastSection } from './components/ForecastSection.js';
 import { TideSection } from './components/TideSection.js';
@@ -26,7 +27,7 @@ export function WeatherSheet({ onClose }) {
     CREDITS_BY_PROVIDER[weather.forecast.value?.provider],
   ];
   return (
-    <MapSheet maxHeightRatio={0.72} onClose={onClose}>
+    <MapSheet {...SLIDER_SHEET_PROPS} maxHeightRatio={0.72} onClose={onClose}>
       <ForecastSection {...weather} nowMs={nowMs} />
       <TideSection />
       <AppText variant="caption">{footnotes.filter(Boolean).join(' ')}</AppText>

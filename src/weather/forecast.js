@@ -1,5 +1,5 @@
-import { getDistanceM } from '../geo/distance.js';
 import { getSunTimes } from '../geo/sunTimes.js';
+import { findNearest } from './findNearest.js';
 import { DAY_MS, getTwoDayRange, HOUR_MS } from './zonedTime.js';
 
 // Less than the 2.5 km spacing of the National Weather Service's grid.
@@ -9,16 +9,6 @@ const SEVERITY_ORDER = ['Extreme', 'Severe', 'Moderate', 'Minor', 'Unknown'];
 export function parsePositionKey(positionKey) {
   const [lat, lon] = positionKey.split('_').map(Number);
   return { lat, lon };
-}
-
-/** Returns the `{ item, distanceM }` nearest to `position`, or null when `items` is empty. */
-export function findNearest(items, position) {
-  let nearest = null;
-  for (const item of items) {
-    const distanceM = getDistanceM(item, position);
-    if (nearest === null || distanceM < nearest.distanceM) nearest = { item, distanceM };
-  }
-  return nearest;
 }
 
 /** Returns the cache key for the weather at `position`: a stored key nearby, or its 0.01° cell. */

@@ -1,4 +1,4 @@
-import { findNearest } from '../../src/weather/forecast.js';
+import { findNearest } from '../../src/weather/findNearest.js';
 import { getTimeZone, HOUR_MS } from '../../src/weather/zonedTime.js';
 
 const FORECAST_HOUR_COUNT = 156;

@@ -93,3 +93,20 @@ test('weather overlays', async ({ launchPhone }) => {
   await page.getByRole('button', { name: /^Record/ }).click();
   await phone.saveScreenshot('weather-while-recording');
 });
+
+test('speed limits in km/h', async ({ launchPhone }) => {
+  const phone = await launchPhone({ controls: { path: 'road' } });
+  await phone.page.evaluate(() => {
+    const { speedLimits } = window.devControls.runtime.services;
+    const { getRoads } = speedLimits;
+    speedLimits.getRoads = async (bounds) =>
+      (await getRoads(bounds)).map((road) => ({
+        ...road,
+        limit: { value: road.limit.value * 2, unit: 'km/h' },
+      }));
+  });
+  await showOverlay(phone, 'speedLimits');
+  await phone.skipSeconds(60);
+  await expect(phone.getLabel('Speed limit 110 km/h')).toBeVisible();
+  await phone.saveScreenshot('weather-speed-limits-metric');
+});

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectMapCenter } from '../../map/mapSlice.js';
-import { findNearest } from '../forecast.js';
+import { findNearest } from '../findNearest.js';
 import { MAX_STATION_DISTANCE_M } from '../tideCurve.js';
 import { useTideStations } from './useTideStations.js';
 
