@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useRuntime } from '../ui/runtimeContext.js';
 import { Slot } from '../ui/Slot.js';
 import { MapCanvas } from './components/MapCanvas.js';
-import { MapControls } from './components/MapControls.js';
+import { MapControls, SheetControls } from './components/MapControls.js';
 import { MapSheet } from './components/MapSheet.js';
 import { SheetLayout } from './components/SheetLayout.js';
 import { useFollowUser } from './hooks/useFollowUser.js';
@@ -17,6 +18,8 @@ import {
   setIsFollowingUser,
   setLiveBearing,
 } from './mapSlice.js';
+
+const CONTROL_ROW_HEIGHT = 56;
 
 // One element for every render, so that a camera move does not re-render the features' layers.
 const MAP_LAYERS = (
@@ -67,13 +70,27 @@ export function MapScreen() {
   const sheet = topSheet && mapSheets[topSheet.name];
   const isFocused = useIsFocused();
   const hasPanel = activePanels.length > 0;
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // The camera centres on the area between the rows of controls.
+  const renderMap = ({ topPadding, bottomPadding }) => (
+    <MainMap
+      sheet={sheet}
+      topPadding={topPadding + (sheet ? 0 : CONTROL_ROW_HEIGHT)}
+      bottomPadding={bottomPadding + (sheet ? 0 : CONTROL_ROW_HEIGHT + footerHeight)}
+    />
+  );
 
   return (
     <SheetLayout
-      renderMap={(paddings) => <MainMap sheet={sheet} {...paddings} />}
-      renderControls={({ height }) => (
-        <MapControls sheet={sheet} hasPanel={hasPanel} height={height} />
-      )}
+      renderMap={renderMap}
+      controls={
+        sheet ? (
+          <SheetControls sheet={sheet} />
+        ) : (
+          <MapControls hasPanel={hasPanel} onFooterHeightChange={setFooterHeight} />
+        )
+      }
     >
       {sheet && (
         <sheet.Component

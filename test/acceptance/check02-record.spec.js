@@ -1,22 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '../browser/fixtures.js';
-
-async function recordThreeMinutes(phone) {
-  await phone.pressButton('Record');
-  await expect(phone.getText('Recording')).toBeVisible();
-  await phone.skipSeconds(180);
-}
-
-async function saveRecording(phone, name) {
-  await phone.pressButton('Stop');
-  await phone.getLabel('Name').fill(name);
-  await phone.pressButton('Save');
-  await expect(phone.page.getByRole('heading', { name })).toBeVisible();
-}
+import { recordFor, saveRecording } from '../browser/recording.js';
 
 test('check 2: a recorded walk is saved with a distance and listed', async ({ launchPhone }) => {
   const phone = await launchPhone();
-  await recordThreeMinutes(phone);
+  await recordFor(phone, 180);
 
   await saveRecording(phone, 'Ridge');
 
@@ -30,7 +18,7 @@ test('a recording survives a restart, and its track reopens and exports', async 
   launchPhone,
 }) => {
   const phone = await launchPhone();
-  await recordThreeMinutes(phone);
+  await recordFor(phone, 180);
 
   await phone.restartProcess();
   await expect(phone.getText('Recording recovered')).toBeVisible();

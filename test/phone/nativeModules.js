@@ -1,4 +1,4 @@
-import { TurboModuleRegistry } from 'react-native';
+import { NativeModules, TurboModuleRegistry } from 'react-native';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 
@@ -59,10 +59,11 @@ function mockTurboModules() {
     onLog: () => ({ remove() {} }),
     getWidgetInfo: async () => [],
   };
+  NativeModules.AndroidWidget = nativeModule;
   const { getEnforcing } = TurboModuleRegistry;
   jest
     .spyOn(TurboModuleRegistry, 'getEnforcing')
-    .mockImplementation((name) => (/^MLRN|Widget/.test(name) ? nativeModule : getEnforcing(name)));
+    .mockImplementation((name) => (name.startsWith('MLRN') ? nativeModule : getEnforcing(name)));
   return nativeModule;
 }
 

@@ -1,68 +1,111 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Slot } from '../../ui/Slot.js';
-import { spacing } from '../../ui/theme.js';
+import { sizes, spacing } from '../../ui/theme.js';
 import { MapAttribution } from '../catalog/MapAttribution.js';
 import { BlockedLocationBanner } from '../location/BlockedLocationBanner.js';
 import { CompassButton } from './CompassButton.js';
 import { LocateButton } from './LocateButton.js';
 import { ScaleBar } from './ScaleBar.js';
 
-// Below this height the button column would reach the locate button.
-const MIN_HEIGHT_FOR_COMPASS = 300;
+// The compass is the third button of its column at most.
+const MIN_HEIGHT_FOR_COMPASS = 3 * sizes.mapButton + 2 * spacing.sm;
 
-/** Everything that floats over the main map. `sheet` is the open entry of `mapSheets`, if any. */
-export function MapControls({ sheet, hasPanel, height }) {
+function ChipRow({ hasPanel }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={[styles.chips, !hasPanel && styles.fullWidthChips]}
+      contentContainerStyle={styles.chipContent}
+    >
+      <Slot name="mapChips" hasPanel={hasPanel} />
+    </ScrollView>
+  );
+}
+
+function BottomRow({ action, button }) {
+  return (
+    <View style={styles.bottomRow}>
+      <View style={styles.credits}>
+        <ScaleBar />
+        <MapAttribution />
+      </View>
+      {action}
+      <View style={styles.locate}>{button}</View>
+    </View>
+  );
+}
+
+/** The controls over the main map while `sheet`, an entry of `mapSheets`, is open. */
+export function SheetControls({ sheet }) {
   return (
     <>
       <View style={styles.column}>
         <Slot name="mapAlerts" />
-        {sheet ? (
-          sheet.Controls && <sheet.Controls />
-        ) : (
-          <>
-            {!hasPanel && <Slot name="mapHeader" />}
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              style={styles.chips}
-              contentContainerStyle={styles.chipContent}
-            >
-              <Slot name="mapChips" hasPanel={hasPanel} />
-            </ScrollView>
-            <BlockedLocationBanner />
-            <View style={styles.topRow}>
-              <View style={[styles.column, styles.banners]}>
-                <Slot name="mapBanners" />
-              </View>
-              <View style={styles.column}>
-                <Slot name="mapButtons" />
-                {height >= MIN_HEIGHT_FOR_COMPASS && <CompassButton />}
-              </View>
-            </View>
-          </>
-        )}
+        {sheet.Controls && <sheet.Controls />}
       </View>
-      <View style={styles.column}>
-        {!sheet && <Slot name="mapFooter" />}
-        <View style={styles.bottomRow}>
-          <View style={styles.credits}>
-            <ScaleBar />
-            <MapAttribution />
+      <BottomRow />
+    </>
+  );
+}
+
+/**
+ * The controls over the main map while no sheet is open. A panel leaves little height, so the chips
+ * and the footer then move beside the button column.
+ */
+export function MapControls({ hasPanel, onFooterHeightChange }) {
+  const [middleHeight, setMiddleHeight] = useState(Infinity);
+  const footer = (
+    <View
+      style={styles.column}
+      onLayout={(event) => onFooterHeightChange(event.nativeEvent.layout.height)}
+    >
+      <Slot name="mapFooter" />
+    </View>
+  );
+  return (
+    <View style={[styles.column, styles.fill]}>
+      <Slot name="mapAlerts" />
+      {!hasPanel && <Slot name="mapHeader" />}
+      {!hasPanel && <ChipRow hasPanel={false} />}
+      <BlockedLocationBanner />
+      <View
+        style={styles.middle}
+        onLayout={(event) => setMiddleHeight(event.nativeEvent.layout.height)}
+      >
+        <View style={[styles.column, styles.fill]}>
+          {hasPanel && <ChipRow hasPanel />}
+          <View style={[styles.column, styles.fill]}>
+            <Slot name="mapBanners" />
           </View>
-          {!sheet && <Slot name="mapAction" />}
-          <View style={styles.locate}>{!sheet && <LocateButton />}</View>
+          {hasPanel && footer}
+        </View>
+        <View style={styles.column}>
+          <Slot name="mapButtons" />
+          {middleHeight >= MIN_HEIGHT_FOR_COMPASS && <CompassButton />}
         </View>
       </View>
-    </>
+      {!hasPanel && footer}
+      <BottomRow action={<Slot name="mapAction" />} button={<LocateButton />} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm, pointerEvents: 'box-none' },
-  chips: { flexGrow: 0, marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
+  fill: { flex: 1 },
+  // The negative margins give the chips' shadows room inside the scroll view.
+  chips: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginLeft: -spacing.md,
+    marginRight: -spacing.xs,
+    marginVertical: -spacing.xs,
+  },
+  fullWidthChips: { marginRight: -spacing.md, marginVertical: -spacing.sm },
   chipContent: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  topRow: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  banners: { flex: 1 },
+  middle: { flex: 1, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
   bottomRow: {
     flexDirection: 'row',
     alignItems: 'flex-end',

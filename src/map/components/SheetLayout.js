@@ -15,6 +15,7 @@ import { MapStatusBar } from '../catalog/MapStatusBar.js';
 import { NO_SHEET_TOP, SheetTopContext } from './MapSheet.js';
 
 const SETTLE_DELAY_MS = 80;
+const BOTTOM_GAP = spacing.md;
 
 /** Returns the value of `sheetTop` once it has stopped changing. */
 function useRestingTop(sheetTop) {
@@ -32,19 +33,18 @@ function useRestingTop(sheetTop) {
 
 /**
  * A full-screen map under a MapSheet. `renderMap({ topPadding, bottomPadding })` returns a
- * MapCanvas; `renderControls({ height })` fills the area between the status bar and the sheet.
+ * MapCanvas; `controls` fills the area between the status bar and the sheet.
  * Controls follow the sheet frame by frame, and the camera follows once it rests.
  */
-export function SheetLayout({ renderMap, renderControls, children }) {
+export function SheetLayout({ renderMap, controls, children }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
   const sheetTop = useSharedValue(NO_SHEET_TOP);
   const sheetHeight = Math.max(0, height - useRestingTop(sheetTop));
   const top = insets.top + spacing.sm;
-  const bottomGap = spacing.md;
   const controlsStyle = useAnimatedStyle(() => ({
-    bottom: Math.max(0, height - sheetTop.get()) + bottomGap,
+    bottom: Math.max(0, height - sheetTop.get()) + BOTTOM_GAP,
   }));
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -56,7 +56,7 @@ export function SheetLayout({ renderMap, renderControls, children }) {
       {isFocused && <MapStatusBar />}
       {renderMap({ topPadding: insets.top, bottomPadding: sheetHeight })}
       <Animated.View pointerEvents="box-none" style={[styles.controls, { top }, controlsStyle]}>
-        {renderControls({ height: height - top - sheetHeight - bottomGap })}
+        {controls}
       </Animated.View>
       <SheetTopContext value={sheetTop}>{children}</SheetTopContext>
     </View>

@@ -45,7 +45,7 @@ export function LineDetailView({ line, points, subtitle, headerAction, errorBann
     </MapCanvas>
   );
 
-  const renderControls = () => (
+  const controls = (
     <>
       <Row style={styles.controls}>
         <IconButton
@@ -63,7 +63,7 @@ export function LineDetailView({ line, points, subtitle, headerAction, errorBann
   );
 
   return (
-    <SheetLayout renderMap={renderMap} renderControls={renderControls}>
+    <SheetLayout renderMap={renderMap} controls={controls}>
       <MapSheet maxHeightRatio={Math.min(MAX_SHEET_RATIO, MAX_SHEET_HEIGHT / height)}>
         <View style={styles.heading}>
           <AppText role="heading" variant="sheetTitle">
