@@ -11,6 +11,7 @@ export function Chip({
   iconColor,
   isSelected,
   isFloating,
+  isIconOnly,
   selectedColor = colors.text,
   ...props
 }) {
@@ -25,9 +26,11 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={18} color={iconColor ?? color} />}
-        <AppText variant="label" color={color} numberOfLines={1}>
-          {label}
-        </AppText>
+        {!isIconOnly && (
+          <AppText variant="label" color={color} numberOfLines={1}>
+            {label}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

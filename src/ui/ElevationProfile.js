@@ -11,15 +11,15 @@ import { useUnits } from './useUnits.js';
 
 const SAMPLE_COUNT = 120;
 const MIN_RANGE_M = 50;
+const BOTTOM_MARGIN_RATIO = 0.12;
 const LABEL_HEIGHT = 18;
+const MIN_HEIGHT_FOR_MIDDLE_LINE = 72;
 
 /** Returns the chart's vertical range: at least 50 m, with a margin below the lowest value. */
 export function getElevationRange(elevationsM) {
   const lowestM = Math.min(...elevationsM);
-  const highestM = Math.max(...elevationsM);
-  const rangeM = Math.max(MIN_RANGE_M, highestM - lowestM);
-  const maxValue = (lowestM + highestM + rangeM) / 2;
-  return { minValue: maxValue - rangeM * 1.08, maxValue };
+  const rangeM = Math.max(MIN_RANGE_M, Math.max(...elevationsM) - lowestM);
+  return { minValue: lowestM - rangeM * BOTTOM_MARGIN_RATIO, maxValue: lowestM + rangeM };
 }
 
 /** The profile of a line. Dragging calls `onCursorChange(position)`. */
@@ -39,8 +39,11 @@ export function ElevationProfile({
   const { minValue, maxValue } = getElevationRange(values);
   const lengthM = samples.at(-1).distanceM;
 
+  const gridElevationsM =
+    height < MIN_HEIGHT_FOR_MIDDLE_LINE ? [maxValue] : [maxValue, (minValue + maxValue) / 2];
+
   const renderGridLines = ({ getY }) =>
-    [maxValue, (minValue + maxValue) / 2].map((elevationM) => (
+    gridElevationsM.map((elevationM) => (
       <View key={elevationM} style={[styles.gridLine, { top: getY(elevationM) - LABEL_HEIGHT }]}>
         <AppText variant="caption" allowFontScaling={false}>
           {formatElevation(elevationM, units)}
