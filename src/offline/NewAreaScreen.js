@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { object } from 'yup';
@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText.js';
 import { Banner } from '../ui/Banner.js';
 import { Button } from '../ui/Button.js';
 import { Chip } from '../ui/Chip.js';
+import { DiscardGuard } from '../ui/DiscardGuard.js';
 import { useRuntime } from '../ui/runtimeContext.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
@@ -65,18 +66,25 @@ export function NewAreaScreen({ navigation, route: { params } }) {
   const [detail, setDetail] = useState(DEFAULT_DETAIL);
   const plan = useDownloadPlan({ bbox, layerIds, detail });
 
+  const [initialName] = useState(params.name ?? `Area ${areaCount + 1}`);
+  const [isQueued, setIsQueued] = useState(false);
   const [startDownload] = useAction(
     async ({ name }) => {
       await offlineAreas.createArea({ name, bbox, layers: plan.layers, detail });
-      navigation.goBack();
+      setIsQueued(true);
     },
     (error) => (FAILURES[error.reason] ?? FAILURES.storage).message,
   );
   const form = useForm({
     schema: AREA_SCHEMA,
-    initialValues: { name: params.name ?? `Area ${areaCount + 1}` },
+    initialValues: { name: initialName },
     onSubmit: startDownload,
   });
+
+  // Navigation waits for the render in which `isQueued` has disabled the DiscardGuard.
+  useEffect(() => {
+    if (isQueued) navigation.goBack();
+  }, [isQueued, navigation]);
 
   const footer = (
     <>
@@ -131,6 +139,10 @@ export function NewAreaScreen({ navigation, route: { params } }) {
         onChange={setDetail}
       />
       <AppText variant="secondary">{DETAIL_DESCRIPTIONS[detail]}</AppText>
+      <DiscardGuard
+        isActive={!isQueued && form.values.name !== initialName}
+        title="Discard this area?"
+      />
     </Screen>
   );
 }

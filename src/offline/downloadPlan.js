@@ -15,7 +15,7 @@ export const OPTIONAL_LAYERS = DOWNLOADABLE_LAYERS.filter(
 
 /** The highest tile zoom of each detail level. */
 const MAX_ZOOM_BY_DETAIL = { standard: 14, high: 16 };
-const ESTIMATED_GLYPH_BYTES = 3_000_000;
+
 // A map centred inside an area draws only stored tiles, so each zoom also stores half a screen
 // around the area. Vector tiles are twice as wide as raster tiles.
 const MARGIN_TILE_COUNTS = { raster: 2, 'raster-dem': 2, vector: 1 };
@@ -84,10 +84,7 @@ export function planDownload({ bbox, layers, detail }, { tileSources, freeBytes 
     .map((sourceId) => [sourceId, resolveTileSource(tileSources, sourceId)])
     .filter(([, source]) => hasSourceData(source, bbox))
     .map(([sourceId, source]) => planSource(sourceId, source, bbox, detail));
-  const estimatedBytes = sourcePlans.reduce(
-    (sum, plan) => sum + plan.estimatedBytes,
-    ESTIMATED_GLYPH_BYTES,
-  );
+  const estimatedBytes = sourcePlans.reduce((sum, plan) => sum + plan.estimatedBytes, 0);
   return {
     levels: sourcePlans.flatMap(({ levels }) => levels),
     maxZoomBySource: Object.fromEntries(sourcePlans.map((plan) => [plan.sourceId, plan.maxZoom])),

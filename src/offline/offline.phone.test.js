@@ -51,6 +51,7 @@ test('queues an area while offline and cancels it after a confirmation', async (
   const runtime = await renderApp({ isOnline: false });
   await openScreen(runtime, 'OfflineAreas');
   await openScreen(runtime, 'NewOfflineArea', { bbox: SMALL_BBOX });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Elk camp');
   await pressControl('button', 'Download');
   expect(await screen.findByText('Queued · waiting for a connection')).toBeOnTheScreen();
 
@@ -58,4 +59,18 @@ test('queues an area while offline and cancels it after a confirmation', async (
   await pressControl('button', 'Cancel download');
 
   expect(await screen.findByText('Take the map with you')).toBeOnTheScreen();
+});
+
+test('asks before the form drops a typed name', async () => {
+  const runtime = await renderApp();
+  await openScreen(runtime, 'NewOfflineArea', { bbox: SMALL_BBOX });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Elk camp');
+
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Elk camp');
+
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Discard');
+  expect(screen.queryByText('New offline area')).toBeNull();
 });
