@@ -143,8 +143,8 @@ service cloud.firestore {
         return isValidLine(data, ['activity', 'durationS', 'movingS'], ['activity'])
           && data.activity in ['hike', 'hunt', 'overland', 'boat', 'drive', 'other']
           && isMilliseconds(data.editedAt.activity)
-          && isOptionalInRange(data, 'durationS', 0, 1000000000)
-          && isOptionalInRange(data, 'movingS', 0, 1000000000);
+          && isOptionalInRange(data, 'durationS', 0, 1000000000000)
+          && isOptionalInRange(data, 'movingS', 0, 1000000000000);
       }
 
       allow get: if canGetOwned();

@@ -24,6 +24,7 @@ function listRouteNames({ navigator }) {
 async function renderFirstLaunch(options) {
   const runtime = await createTestRuntime(options);
   render(<App runtime={runtime} />);
+  await act(() => runtime.ready);
   return runtime;
 }
 

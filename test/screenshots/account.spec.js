@@ -102,6 +102,7 @@ test('share link', async ({ launchPhone }) => {
 
   await phone.pressButton('Back');
   await phone.pressButton('Share link');
+  await phone.saveScreenshot('share-reopened');
   await phone.pressButton('Stop sharing');
   await phone.saveScreenshot('share-revoke');
   await phone.pressButton('Turn off link');
