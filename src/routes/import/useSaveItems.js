@@ -27,10 +27,12 @@ export function useSaveItems() {
 
   function finishJob({ records, isStopped }) {
     setSaveStep(null);
-    if (records.length > 0) dispatch(showNotice(`Imported ${describeRecords(records)}`));
     const lines = records.filter(({ kind }) => kind !== 'waypoint');
-    if (lines.length === 1 && !isStopped) {
-      navigator.openScreen('TrackDetail', { recordId: lines[0].id });
+    const opensLine = lines.length === 1 && !isStopped;
+    if (opensLine) navigator.openScreen('TrackDetail', { recordId: lines[0].id });
+    // An opened line is its own confirmation.
+    if (records.length > (opensLine ? 1 : 0)) {
+      dispatch(showNotice(`Imported ${describeRecords(records)}`));
     }
   }
 

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  figure: { marginTop: spacing.xxl, fontSize: 30, lineHeight: 36 },
+  figure: { marginTop: spacing.xxl, fontSize: 28, lineHeight: 36 },
 });

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Chip } from '../../ui/Chip.js';
-import { layoutStyles, Row } from '../../ui/Row.js';
 import { SectionHeader } from '../../ui/SectionHeader.js';
 import { colors, spacing } from '../../ui/theme.js';
 import { READINGS } from '../readings.js';
@@ -25,7 +24,7 @@ export function StripPicker() {
         title="Show on the map"
         detail={`${stripKeys.length} of ${MAX_STRIP_READING_COUNT}`}
       />
-      <Row gap={0} style={[layoutStyles.wrap, styles.chips]}>
+      <View style={styles.chips}>
         {offeredKeys.map((key) => {
           const isSelected = stripKeys.includes(key);
           return (
@@ -42,9 +41,11 @@ export function StripPicker() {
             />
           );
         })}
-      </Row>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
