@@ -16,16 +16,16 @@ const TRACK = {
 };
 
 const importLines = (text) => listLines(parseGpx(Buffer.from(text)));
-const scaledInteger = (min, max, scale) =>
+const createDecimalArbitrary = (min, max, scale) =>
   fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
 
 function createLineArbitrary(kind) {
   const point = fc.record(
     {
-      lat: scaledInteger(-90, 90, 1e6),
-      lon: scaledInteger(-180, 180, 1e6),
-      ele: scaledInteger(-400, 8848, 10),
-      ...(kind === 'track' && { speed: scaledInteger(0, 80, 10) }),
+      lat: createDecimalArbitrary(-90, 90, 1e6),
+      lon: createDecimalArbitrary(-180, 180, 1e6),
+      ele: createDecimalArbitrary(-400, 8848, 10),
+      ...(kind === 'track' && { speed: createDecimalArbitrary(0, 80, 10) }),
     },
     { requiredKeys: ['lat', 'lon'] },
   );

@@ -29,7 +29,7 @@ function createPort([serviceUuid, notifyUuid, writeUuid], { subscribe, receiveBy
 }
 
 /**
- * A radio with an OBD2 adapter and a speaker in range. `setState` changes the simulated world, and
+ * A radio with an OBD2 adapter and a speaker in range. `setState` changes the simulation, and
  * `state.commands` lists what the adapter received.
  */
 export function createFakeBluetooth({ clock }) {

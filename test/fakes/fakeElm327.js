@@ -13,12 +13,12 @@ const splitWord = (value) => [Math.round(value) >> 8, Math.round(value) & 0xff];
 /** Returns the data bytes of `pid` for a drive on a winding road. */
 export function simulateParameter(pid, timeMs) {
   const getWave = (periodS) => Math.sin((2 * Math.PI * timeMs) / (periodS * 1000));
-  const effort = 0.6 * getWave(170) + 0.3 * getWave(61) + 0.1 * getWave(9);
+  const engineLoad = 0.6 * getWave(170) + 0.3 * getWave(61) + 0.1 * getWave(9);
   return {
     0x05: [Math.round(40 + 89 + 4 * getWave(900))],
-    0x0c: splitWord(4 * (2200 + 800 * effort)),
-    0x0d: [Math.round(72 + 22 * effort)],
-    0x11: [Math.round(2.55 * (26 + 14 * effort))],
+    0x0c: splitWord(4 * (2200 + 800 * engineLoad)),
+    0x0d: [Math.round(72 + 22 * engineLoad)],
+    0x11: [Math.round(2.55 * (26 + 14 * engineLoad))],
     0x2f: [158],
     0x42: splitWord(1000 * (14.05 + 0.2 * getWave(260) + 0.1 * getWave(95))),
   }[pid];

@@ -75,4 +75,11 @@ test('gauge strip while recording', async ({ launchPhone }) => {
   await phone.skipSeconds(120);
   await expect(phone.page.getByLabel(/^Coolant: \d/)).toBeVisible();
   await phone.saveScreenshot('vehicle-strip-recording');
+
+  await phone.page.evaluate((action) => window.devControls.runtime.store.dispatch(action), {
+    type: 'layers/showOverlay',
+    payload: { id: 'radar', defaultOpacity: 0.6 },
+  });
+  await expect(phone.getButton('Play radar')).toBeVisible();
+  await phone.saveScreenshot('vehicle-strip-radar');
 });

@@ -17,7 +17,7 @@ const createRoute = (name) =>
 const WAYPOINT = '<wpt lat="47" lon="8"><name>Camp</name></wpt>';
 const COLLECTION = `<gpx>${WAYPOINT}${createRoute('North')}${createRoute('South')}</gpx>`;
 
-function PlannerStandIn({ onLineChosen }) {
+function PlannerStub({ onLineChosen }) {
   const { startImport, importSheet } = useGpxImport({ onLineChosen });
   return (
     <>
@@ -136,7 +136,7 @@ describe('from the planner', () => {
 
     await importContent(
       `<gpx>${createRoute('North')}</gpx>`,
-      <PlannerStandIn onLineChosen={onLineChosen} />,
+      <PlannerStub onLineChosen={onLineChosen} />,
     );
 
     await waitFor(() =>
@@ -146,7 +146,7 @@ describe('from the planner', () => {
 
   test('passes on the line that the user chooses', async () => {
     const onLineChosen = jest.fn();
-    await importContent(COLLECTION, <PlannerStandIn onLineChosen={onLineChosen} />);
+    await importContent(COLLECTION, <PlannerStub onLineChosen={onLineChosen} />);
 
     await pressButton(/South/);
 
@@ -159,7 +159,7 @@ describe('from the planner', () => {
     ['only waypoints', `<gpx>${WAYPOINT}${WAYPOINT}</gpx>`, /no line, only 2 waypoints/],
   ])('names the cause for %s and leaves the route alone', async (_, content, expectedMessage) => {
     const onLineChosen = jest.fn();
-    await importContent(content, <PlannerStandIn onLineChosen={onLineChosen} />);
+    await importContent(content, <PlannerStub onLineChosen={onLineChosen} />);
 
     await screen.findByText(expectedMessage);
 

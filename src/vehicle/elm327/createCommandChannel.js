@@ -6,7 +6,7 @@ const LATE_PROMPT_TIMEOUT_MS = 1000;
 // Adapter settings and service 01, "show current data". Nothing else can reach the vehicle.
 const READ_ONLY_COMMAND_PATTERN = /^(AT(I|Z|E0|L0|S0|H[01]|SP0|RV)|01[0-9A-F]{2})$/;
 
-/** The adapter is connected but out of step, and needs a reset. */
+/** The adapter is connected but unresponsive or faulty, and needs a reset. */
 export class AdapterFaultError extends Error {}
 
 /**

@@ -12,19 +12,19 @@ import { createVehicleController } from './vehicleController.js';
 
 const advanceSeconds = (durationS) => jest.advanceTimersByTimeAsync(durationS * 1000);
 
-function createVehicle(worldState = {}) {
+function createVehicle(bluetoothState = {}) {
   const clock = { now: () => Date.now() };
   const bluetooth = createFakeBluetooth({ clock });
   const store = createStore([deviceSlice, vehicleSlice]);
   const controller = createVehicleController({ store, platform: { bluetooth, clock } });
-  bluetooth.setState(worldState);
+  bluetooth.setState(bluetoothState);
   store.dispatch(setIsForeground(true));
   controller.start();
   return { ...controller, bluetooth, store, getState: () => store.getState().vehicle };
 }
 
-async function connectVehicle(worldState) {
-  const vehicle = createVehicle(worldState);
+async function connectVehicle(bluetoothState) {
+  const vehicle = createVehicle(bluetoothState);
   vehicle.connectDevice(FAKE_ADAPTER);
   await advanceSeconds(20);
   return vehicle;
