@@ -62,3 +62,14 @@ test('disables the circle and links to settings when location is refused', async
   expect(screen.queryByLabelText('Share my location')).toBeNull();
   expect(countMapMarkers('Jo on the map')).toBe(0);
 });
+
+test('asks before the rename sheet drops a typed name, and reopens with it', async () => {
+  const { platform } = await renderCircle();
+  await act(async () => fireEvent.press(screen.getByText('Rename circle')));
+  fireEvent.changeText(screen.getByLabelText('Circle name'), 'Boat crew');
+
+  await act(async () => platform.backButton.pressButton());
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Keep editing' })));
+
+  expect(screen.getByLabelText('Circle name')).toHaveDisplayValue('Boat crew');
+});

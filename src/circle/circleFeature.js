@@ -1,5 +1,5 @@
 import { CircleScreen } from './CircleScreen.js';
-import { circlePersistence, circleSlice } from './circleSlice.js';
+import { PERSISTED_CIRCLE_STATE, circleSlice } from './circleSlice.js';
 import { InviteScreen } from './InviteScreen.js';
 import { CircleLayer } from './layers/CircleLayer.js';
 import { MemberScreen } from './MemberScreen.js';
@@ -18,7 +18,7 @@ function createControllers(runtime) {
 
 export const circleFeature = {
   slices: [circleSlice],
-  persistedState: [circlePersistence],
+  persistedState: [PERSISTED_CIRCLE_STATE],
   createControllers,
   screens: {
     Circle: { component: CircleScreen, tab: 'Circle' },

@@ -21,11 +21,6 @@ export function describeCircleError(error) {
   );
 }
 
-/** Returns "Jo", "Jo and Sam" or "Jo, Sam and Robin". */
-export function formatNames(names) {
-  return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
-}
-
 export function formatInviteMessage(circleName, code) {
   return `Join ${circleName} on Headland so that we can see each other on the map. Open the Circle tab within ${INVITE_LIFETIME_HOURS} hours and enter this invite code: ${code}`;
 }

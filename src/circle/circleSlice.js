@@ -137,7 +137,7 @@ export const {
   selectOtherMembers,
 } = circleSlice.selectors;
 
-export const circlePersistence = {
+export const PERSISTED_CIRCLE_STATE = {
   slice: circleSlice,
   formatVersion: 1,
   fields: [

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { callFunction } from '../../core/firebase.js';
 import { ListCard } from '../../ui/Card.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 import { ListRow } from '../../ui/ListRow.js';
-import { ModalSheet } from '../../ui/Sheet.js';
+import { useRuntime } from '../../ui/runtimeContext.js';
 import { colors } from '../../ui/theme.js';
 import { Toggle } from '../../ui/Toggle.js';
 import {
@@ -14,18 +15,24 @@ import {
 } from '../circleSlice.js';
 import { useCircleFunction } from '../hooks/useCircleFunction.js';
 import { selectIsCircleDisabled } from '../members.js';
-import { CircleNameForm } from './CircleNameForm.js';
+import { CircleNameSheet } from './CircleNameSheet.js';
 
 function RenameSheet({ circle, onClose }) {
-  const [renameCircle] = useCircleFunction('renameCircle', onClose);
+  const { firebase } = useRuntime();
+
+  async function renameCircle({ name }) {
+    await callFunction(firebase, 'renameCircle', { circleId: circle.id, name });
+    onClose();
+  }
+
   return (
-    <ModalSheet title="Rename circle" onClose={onClose}>
-      <CircleNameForm
-        initialName={circle.name}
-        submitLabel="Save"
-        onSubmit={({ name }) => renameCircle({ circleId: circle.id, name })}
-      />
-    </ModalSheet>
+    <CircleNameSheet
+      title="Rename circle"
+      initialName={circle.name}
+      submitLabel="Save"
+      onSubmit={renameCircle}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,25 +1,29 @@
 import { useDispatch } from 'react-redux';
-import { ModalSheet } from '../../ui/Sheet.js';
+import { callFunction } from '../../core/firebase.js';
+import { useRuntime } from '../../ui/runtimeContext.js';
 import { startSharing } from '../circleSlice.js';
-import { useCircleFunction } from '../hooks/useCircleFunction.js';
-import { CircleNameForm } from './CircleNameForm.js';
+import { CircleNameSheet } from './CircleNameSheet.js';
 import { SharingDisclosure } from './SharingDisclosure.js';
 
 export function CreateCircleSheet({ onClose }) {
+  const { firebase } = useRuntime();
   const dispatch = useDispatch();
-  const [createCircle] = useCircleFunction('createCircle', ({ circleId }) => {
+
+  async function createCircle({ name }) {
+    const { circleId } = await callFunction(firebase, 'createCircle', { name });
     dispatch(startSharing(circleId));
     onClose();
-  });
+  }
+
   return (
-    <ModalSheet title="Create a circle" onClose={onClose}>
-      <CircleNameForm
-        initialName="Family"
-        submitLabel="Create and start sharing"
-        onSubmit={createCircle}
-      >
-        <SharingDisclosure audience="Everyone who joins with an invite code" />
-      </CircleNameForm>
-    </ModalSheet>
+    <CircleNameSheet
+      title="Create a circle"
+      initialName="Family"
+      submitLabel="Create and start sharing"
+      onSubmit={createCircle}
+      onClose={onClose}
+    >
+      <SharingDisclosure audience="Everyone who joins with an invite code" />
+    </CircleNameSheet>
   );
 }

@@ -7,12 +7,13 @@ import { callFunction } from '../../core/firebase.js';
 import { AppText } from '../../ui/AppText.js';
 import { Banner } from '../../ui/Banner.js';
 import { Button } from '../../ui/Button.js';
+import { formatList } from '../../ui/formatList.js';
+import { FormSheet } from '../../ui/FormSheet.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { ModalSheet } from '../../ui/Sheet.js';
 import { TextField } from '../../ui/TextField.js';
 import { colors, fonts } from '../../ui/theme.js';
-import { useForm } from '../../ui/useForm.js';
-import { describeCircleError, extractInviteCode, formatNames } from '../circleMessages.js';
+import { describeCircleError, extractInviteCode } from '../circleMessages.js';
 import { selectCircle, startSharing } from '../circleSlice.js';
 import { useCircleFunction } from '../hooks/useCircleFunction.js';
 import { SharingDisclosure } from './SharingDisclosure.js';
@@ -21,31 +22,9 @@ const FORM_SCHEMA = object({ code: inviteCodeSchema });
 // Long enough for a pasted invite message.
 const MAX_INPUT_LENGTH = 500;
 
-function CodeForm({ onInvite }) {
-  const { firebase } = useRuntime();
-  const [refusal, setRefusal] = useState(null);
-
-  async function previewInvite({ code }) {
-    setRefusal(null);
-    try {
-      onInvite({ code, ...(await callFunction(firebase, 'previewInvite', { code })) });
-    } catch (error) {
-      console.warn('previewInvite failed', error);
-      setRefusal(describeCircleError(error));
-    }
-  }
-
-  const { values, errors, isSubmitting, setValue, submitForm } = useForm({
-    schema: FORM_SCHEMA,
-    initialValues: { code: '' },
-    onSubmit: previewInvite,
-  });
-
-  function changeCode(text) {
-    setRefusal(null);
-    setValue('code', extractInviteCode(text));
-  }
-
+function CodeFields({
+  form: { values, errors, failureMessage, isSubmitting, setValue, submitForm },
+}) {
   return (
     <>
       <AppText color={colors.mutedText}>
@@ -55,14 +34,14 @@ function CodeForm({ onInvite }) {
         label="Invite code"
         hint="6 characters"
         value={values.code}
-        error={errors.code ?? refusal}
+        error={errors.code ?? failureMessage}
         maxLength={MAX_INPUT_LENGTH}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="go"
         style={styles.code}
-        onChangeText={changeCode}
+        onChangeText={(text) => setValue('code', extractInviteCode(text))}
         onSubmitEditing={submitForm}
       />
       <Button label="Find circle" isLoading={isSubmitting} onPress={submitForm} />
@@ -72,7 +51,7 @@ function CodeForm({ onInvite }) {
 
 /** Looks up a code, names the circle's members, and joins only after a confirmation. */
 export function JoinCircleSheet({ onClose }) {
-  const { navigator } = useRuntime();
+  const { firebase, navigator } = useRuntime();
   const dispatch = useDispatch();
   const [invite, setInvite] = useState(null);
   const [replacedCircle] = useState(useSelector(selectCircle));
@@ -82,18 +61,27 @@ export function JoinCircleSheet({ onClose }) {
     navigator.openScreen('Circle');
   });
 
+  async function previewInvite({ code }) {
+    setInvite({ code, ...(await callFunction(firebase, 'previewInvite', { code })) });
+  }
+
   if (!invite) {
     return (
-      <ModalSheet title="Join a circle" onClose={onClose}>
-        <CodeForm onInvite={setInvite} />
-      </ModalSheet>
+      <FormSheet
+        title="Join a circle"
+        schema={FORM_SCHEMA}
+        initialValues={{ code: '' }}
+        describeError={describeCircleError}
+        onSubmit={previewInvite}
+        onClose={onClose}
+      >
+        {(form) => <CodeFields form={form} />}
+      </FormSheet>
     );
   }
   return (
     <ModalSheet title={`Join ${invite.circleName}?`} onClose={onClose}>
-      <SharingDisclosure
-        audience={formatNames([...invite.memberNames, 'anyone who joins later'])}
-      />
+      <SharingDisclosure audience={formatList([...invite.memberNames, 'anyone who joins later'])} />
       {replacedCircle && (
         <Banner message={`You can be in one circle, so you will leave ${replacedCircle.name}.`} />
       )}

@@ -12,7 +12,7 @@ import { noticeSlice, selectNotice } from '../../core/noticeSlice.js';
 import { createLocationController } from '../../map/location/locationController.js';
 import { locationSlice } from '../../map/location/locationSlice.js';
 import {
-  circlePersistence,
+  PERSISTED_CIRCLE_STATE,
   circleSlice,
   pauseSharing,
   selectIsDisconnected,
@@ -39,7 +39,11 @@ async function startProcess({ isOnline = true } = {}) {
   jest.clearAllTimers();
   const platform = createFakePlatform({ backend: storage, clock });
   const store = createStore([accountSlice, circleSlice, deviceSlice, locationSlice, noticeSlice]);
-  await createStatePersistence({ store, platform, entries: [circlePersistence] }).restoreState();
+  await createStatePersistence({
+    store,
+    platform,
+    entries: [PERSISTED_CIRCLE_STATE],
+  }).restoreState();
   [setUser(MORGAN), setIsForeground(true), setIsOnline(isOnline)].forEach(store.dispatch);
   const account = {
     addSignOutHandler: (handler) => (signOutHandler = handler),
