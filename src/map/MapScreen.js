@@ -9,6 +9,7 @@ import { MapSheet } from './components/MapSheet.js';
 import { SheetLayout } from './components/SheetLayout.js';
 import { useFollowUser } from './hooks/useFollowUser.js';
 import { useLivePosition } from './hooks/useLivePosition.js';
+import { usePermissionPolling } from './hooks/usePermissionPolling.js';
 import { PositionLayer } from './layers/PositionLayer.js';
 import {
   closeSheet,
@@ -34,6 +35,7 @@ function MainMap({ sheet, ...paddings }) {
   const dispatch = useDispatch();
   const target = useSelector(selectCameraTarget);
   useLivePosition();
+  usePermissionPolling();
   useFollowUser();
 
   function handleCameraMove({ bearing, isUserGesture }) {

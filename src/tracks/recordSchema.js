@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 2000;
 
 export const nameSchema = string()
   .trim()

@@ -8,8 +8,8 @@ const SAFE_AREA_METRICS = {
 
 /** The platform's components for Jest. Map props stay on host views, where tests can read them. */
 export const FAKE_COMPONENTS = {
-  MapView: (props) => <View testID="map-view" {...props} />,
-  MapSource: (props) => <View testID={`map-source-${props.id}`} {...props} />,
+  MapView: jest.fn((props) => <View testID="map-view" {...props} />),
+  MapSource: jest.fn((props) => <View testID={`map-source-${props.id}`} {...props} />),
   MapMarker: (props) => <Pressable testID="map-marker" {...props} />,
   SafeAreaProvider: (props) => <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS} {...props} />,
 };

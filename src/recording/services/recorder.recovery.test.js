@@ -104,7 +104,9 @@ describe('process kill', () => {
       expect(pointCounts.filter(Boolean)).toEqual([81]);
     },
   );
+});
 
+describe('property', () => {
   test('random commands, fixes and kills give the state of an uninterrupted process', async () => {
     const fixStep = fc.record({
       elapsedS: fc.integer({ min: 0, max: 20 }),
