@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
@@ -72,6 +72,8 @@ function renderBackdrop(props) {
  */
 export function ModalSheet({ title, onClose, children }) {
   useBackHandler(onClose);
+  // A sheet avoids the keyboard only for its own text fields, so an open keyboard would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Sheet

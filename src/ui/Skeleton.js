@@ -5,6 +5,7 @@ import { colors, radii } from './theme.js';
 export function Skeleton({ height, width, style }) {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Loading"
       style={[{ height, width, borderRadius: radii.button, backgroundColor: colors.border }, style]}

@@ -16,7 +16,8 @@ export function Slider({ label, value, onChange }) {
   return (
     <Row>
       <NativeSlider
-        aria-label={label}
+        // The library passes its props to a native view, which does not read aria-label.
+        accessibilityLabel={label}
         aria-valuenow={percent}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -25,6 +25,8 @@ function InputBox({ leading, trailing, hasError, style, onBlur, ...props }) {
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={colors.mutedText}
         selectionColor={colors.primaryText}
+        // iOS keeps the caret above the keyboard only if the input itself does not scroll.
+        scrollEnabled={StyleSheet.flatten(style)?.maxHeight !== undefined}
         style={[styles.input, props.multiline && styles.multiline, style]}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
