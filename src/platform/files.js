@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { deleteAsync } from 'expo-file-system/legacy';
 
 // A path starts with its root, `documents/` or `cache/`. Stored paths stay relative because the
@@ -31,7 +31,13 @@ export const files = {
   async appendText(path, text) {
     const file = getFile(path);
     if (!file.exists) file.create({ intermediates: true });
-    file.write(text, { append: true });
+    // On iOS, File.write with `append` reports a full disk by an exception that Swift cannot catch.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(new TextEncoder().encode(text));
+    } finally {
+      handle.close();
+    }
   },
 
   async deleteFile(path) {

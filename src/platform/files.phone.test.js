@@ -12,14 +12,18 @@ jest.mock('expo-file-system', () => {
   return {
     File: class extends Entry {},
     Directory: class extends Entry {},
+    FileMode: { Append: 'wa' },
     Paths: { document: 'file:///documents', cache: 'file:///cache', availableDiskSpace: 123 },
   };
 });
 
 let calls;
+let handle;
 
 beforeEach(() => {
   calls = [];
+  handle = { writeBytes: jest.fn(), close: jest.fn() };
+  File.prototype.open = jest.fn(() => handle);
   File.prototype.exists = true;
   Directory.prototype.exists = true;
   for (const methodName of ['create', 'write', 'moveSync', 'delete']) {
@@ -68,7 +72,20 @@ test('leaves the destination unchanged when the write fails', async () => {
 test('appends to an existing file without creating it again', async () => {
   await files.appendText('documents/a', 'line');
 
-  expect(calls).toEqual([['write', 'file:///documents/a', 'line', { append: true }]]);
+  expect(calls).toEqual([]);
+  expect(File.prototype.open).toHaveBeenCalledWith('wa');
+  expect([...handle.writeBytes.mock.calls[0][0]]).toEqual([108, 105, 110, 101]);
+  expect(handle.close).toHaveBeenCalledTimes(1);
+});
+
+test('closes the file and rejects when an append fails', async () => {
+  handle.writeBytes.mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  await expect(files.appendText('documents/a', 'line')).rejects.toThrow('No space left');
+
+  expect(handle.close).toHaveBeenCalledTimes(1);
 });
 
 test('creates a missing file and its directories before appending', async () => {
