@@ -8,24 +8,28 @@ import { createHttpRequester } from './src/core/requestHttp.js';
 import { createAuthPersistence } from './src/platform/authPersistence.js';
 import { registerBackgroundTasks } from './src/platform/backgroundTasks.js';
 import { createPlatform } from './src/platform/createPlatform.js';
+import { registerFirestoreReconnection } from './src/platform/firestoreReconnection.js';
 
 const { firebaseOptions, functionsUrl, operatorContact, serviceUrls, tileSources } =
   readConfiguration();
 const platform = createPlatform({ operatorContact });
 const requestHttp = createHttpRequester({ fetch, userAgent: platform.device.userAgent });
 
+const firebase = firebaseOptions.projectId
+  ? createFirebase({
+      options: firebaseOptions,
+      functionsUrl,
+      persistence: createAuthPersistence(),
+    })
+  : null;
+if (firebase) registerFirestoreReconnection(firebase.firestore, platform.network);
+
 const runtime = createRuntime({
   platform,
   requestHttp,
   tileSources,
   services: createServices({ serviceUrls, requestHttp }),
-  firebase: firebaseOptions.projectId
-    ? createFirebase({
-        options: firebaseOptions,
-        functionsUrl,
-        persistence: createAuthPersistence(),
-      })
-    : null,
+  firebase,
 });
 
 // Module scope: the operating system can start the process with no UI.

@@ -6,6 +6,7 @@ import { createHttpRequester } from '../../src/core/requestHttp.js';
 import { createAuthPersistence } from '../../src/platform/authPersistence.js';
 import { registerBackgroundTasks } from '../../src/platform/backgroundTasks.js';
 import { createPlatform } from '../../src/platform/createPlatform.js';
+import { registerFirestoreReconnection } from '../../src/platform/firestoreReconnection.js';
 import { createFakeBluetooth } from '../../test/fakes/fakeBluetooth.js';
 import { createFakeLocation } from '../../test/fakes/fakeLocation.js';
 import { createFakeServices } from '../../test/fakes/fakeServices.js';
@@ -22,16 +23,19 @@ const platform = createPlatform({});
 if (isGpsSimulated) platform.location = createFakeLocation(platform);
 if (simulatedDevices.includes('obd2')) platform.bluetooth = createFakeBluetooth(platform);
 
+const firebase = createFirebase({
+  options: FIREBASE_OPTIONS,
+  persistence: createAuthPersistence(),
+  emulators,
+});
+registerFirestoreReconnection(firebase.firestore, platform.network);
+
 const runtime = createRuntime({
   platform,
   requestHttp: createHttpRequester({ fetch, userAgent: platform.device.userAgent }),
   tileSources: createTileSources(tileServerUrl),
   services: createFakeServices({ island, platform, tileServerUrl }),
-  firebase: createFirebase({
-    options: FIREBASE_OPTIONS,
-    persistence: createAuthPersistence(),
-    emulators,
-  }),
+  firebase,
 });
 
 if (isGpsSimulated) {
