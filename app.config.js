@@ -37,7 +37,8 @@ module.exports = {
     '@maplibre/maplibre-react-native',
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The app is in English, so a phone in a right-to-left language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },
