@@ -10,8 +10,8 @@ import { RoadSign } from './RoadSign.js';
 
 function SpeedLimitStatus({ isFloating }) {
   const { data, roads, isZoomedOut } = useVisibleRoads();
-  // Over the map, a view that already shows limits needs no line while further tiles load.
-  if (isFloating && data.status === 'loading' && roads.length > 0) return null;
+  // A map that already shows limits has room only for a failure; the Layers sheet tells the rest.
+  if (isFloating && roads.length > 0 && data.status !== 'failed') return null;
   const emptyHint = isZoomedOut ? 'Zoom in to see speed limits' : 'No known speed limits here';
   const hint = roads.length === 0 ? emptyHint : null;
   return <OverlayStatus data={data} subject="speed limits" hint={hint} isFloating={isFloating} />;
