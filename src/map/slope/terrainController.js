@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { waitForNextTask } from '../../core/waitForNextTask.js';
 import { sampleElevations, sampleSlopes } from '../../terrain/sampleTerrain.js';
 import { resolveTileSource } from '../catalog/layerCatalog.js';
 import { createElevationLoader } from './elevationLoader.js';
@@ -9,7 +10,7 @@ function createTaskRunner() {
   const enqueueTask = pLimit(1);
   return (compute) =>
     enqueueTask(async () => {
-      await new Promise((resolve) => setTimeout(resolve));
+      await waitForNextTask();
       return compute();
     });
 }

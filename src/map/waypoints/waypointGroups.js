@@ -1,3 +1,4 @@
+import { truncateText } from '../../core/truncateText.js';
 import { createGeoJsonSource, createPointFeature } from '../../geo/geoJson.js';
 import { colors } from '../../ui/theme.js';
 import { FONTS } from '../catalog/layerCatalog.js';
@@ -6,13 +7,7 @@ const MIN_LABEL_ZOOM = 11;
 const MAX_LABEL_LENGTH = 32;
 
 function shortenName(name) {
-  const characters = [...name];
-  return characters.length > MAX_LABEL_LENGTH
-    ? `${characters
-        .slice(0, MAX_LABEL_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : name;
+  return name.length > MAX_LABEL_LENGTH ? `${truncateText(name, MAX_LABEL_LENGTH - 1)}…` : name;
 }
 
 const createCircleLayer = (id, paint) => ({ id, level: 'point', type: 'circle', paint });
