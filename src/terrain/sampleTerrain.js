@@ -2,6 +2,7 @@ import { projectPosition } from '../geo/mercator.js';
 import { wrapColumn } from '../geo/tiles.js';
 import { computeSlopes, SLOPE_TILE_ZOOM } from './computeSlopeGrid.js';
 import { TILE_SIZE } from './decodeElevationTile.js';
+import { getMinElevationM } from './depressions.js';
 
 // `loadGrid(tile)` resolves with a tile's elevations, or with null when they are unknown.
 
@@ -22,8 +23,9 @@ function countTouchedTiles(positions, z) {
 }
 
 /**
- * Returns, for each `{ column, row }` in `origins`, the `size` × `size` elevations that start
- * there, with NaN for an unknown pixel and 0 for one below sea level. Each tile is loaded once.
+ * Returns, for each `{ column, row, minElevationM }` in `origins`, the `size` × `size` heights above
+ * `minElevationM` that start there, with NaN for an unknown pixel and 0 for one under water. Each
+ * tile is loaded once.
  */
 async function readWindows(origins, size, z, loadGrid) {
   const values = new Float32Array(origins.length * size * size).fill(NaN);
@@ -36,14 +38,15 @@ async function readWindows(origins, size, z, loadGrid) {
     const tileId = getTileId(column, row, z);
     if (!readsByTileId.has(tileId)) readsByTileId.set(tileId, []);
     const gridIndex = (row % TILE_SIZE) * TILE_SIZE + ((column + TILE_SIZE) % TILE_SIZE);
-    readsByTileId.get(tileId).push({ valueIndex, gridIndex });
+    readsByTileId.get(tileId).push({ valueIndex, gridIndex, origin });
   }
 
   async function readTile([tileId, reads]) {
     const grid = await loadGrid({ z, x: tileId % 2 ** z, y: Math.floor(tileId / 2 ** z) });
     if (!grid) return;
-    for (const { valueIndex, gridIndex } of reads)
-      values[valueIndex] = Math.max(0, grid[gridIndex]);
+    for (const { valueIndex, gridIndex, origin } of reads) {
+      values[valueIndex] = Math.max(0, grid[gridIndex] - origin.minElevationM);
+    }
   }
 
   await Promise.all([...readsByTileId].map(readTile));
@@ -64,17 +67,18 @@ export async function sampleElevations(positions, { minZoom, maxZoom }, loadGrid
     const pixel = toWorldPixel(position, z);
     const [x, y] = [pixel.column - 0.5, pixel.row - 0.5];
     const [column, row] = [Math.floor(x), Math.floor(y)];
-    return { column, row, eastFraction: x - column, southFraction: y - row };
+    const minElevationM = getMinElevationM(position);
+    return { column, row, minElevationM, eastFraction: x - column, southFraction: y - row };
   });
   const windows = await readWindows(origins, 2, z, loadGrid);
   return windows.map(([northWest, northEast, southWest, southEast], index) => {
-    const { eastFraction, southFraction } = origins[index];
-    const elevationM = interpolateValue(
+    const { minElevationM, eastFraction, southFraction } = origins[index];
+    const heightM = interpolateValue(
       interpolateValue(northWest, northEast, eastFraction),
       interpolateValue(southWest, southEast, eastFraction),
       southFraction,
     );
-    return Number.isNaN(elevationM) ? null : elevationM;
+    return Number.isNaN(heightM) ? null : minElevationM + heightM;
   });
 }
 
@@ -87,12 +91,11 @@ export async function sampleSlopes(positions, loadGrid) {
   if (countTouchedTiles(positions, z) > MAX_SLOPE_TILE_COUNT) return positions.map(() => null);
   const origins = positions.map((position) => {
     const { column, row } = toWorldPixel(position, z);
-    return { column: Math.floor(column) - 1, row: Math.floor(row) - 1 };
+    const minElevationM = getMinElevationM(position);
+    return { column: Math.floor(column) - 1, row: Math.floor(row) - 1, minElevationM };
   });
   const windows = await readWindows(origins, 3, z, loadGrid);
-  return windows.map((elevations, index) =>
-    elevations.some(Number.isNaN)
-      ? null
-      : computeSlopes(elevations, 1, origins[index].row + 1, z)[0],
+  return windows.map((heightsM, index) =>
+    heightsM.some(Number.isNaN) ? null : computeSlopes(heightsM, 1, origins[index].row + 1, z)[0],
   );
 }

@@ -27,6 +27,34 @@ test('the sea reads as 0', async () => {
   expect(await sampleElevations([getPixelPosition(9, 9)], ZOOMS, loadGrid)).toEqual([0]);
 });
 
+test.each([
+  ['Badwater Basin', 36.25, -116.82, -85],
+  ['the Salton Sea shore', 33.35, -115.73, -68],
+  ['the Dead Sea shore', 31.46, 35.4, -420],
+])('land below sea level keeps its elevation at %s', async (name, lat, lon, elevationM) => {
+  const loadGrid = createLoader(() => elevationM);
+
+  expect(await sampleElevations([{ lat, lon }], ZOOMS, loadGrid)).toEqual([elevationM]);
+});
+
+test.each([
+  ['the Gulf of California', 31.4, -114.6, 0],
+  ['the Mediterranean off Haifa', 32.9, 34.95, 0],
+  ['the Caspian Sea', 42, 50.5, -28],
+])('%s reads as its surface, not its floor', async (name, lat, lon, surfaceM) => {
+  const loadGrid = createLoader(() => -500);
+
+  expect(await sampleElevations([{ lat, lon }], ZOOMS, loadGrid)).toEqual([surfaceM]);
+});
+
+test('land below sea level has a slope', async () => {
+  const loadGrid = async () => createGrid((column) => -400 + column);
+
+  const [slopeDegrees] = await sampleSlopes([{ lat: 31.46, lon: 35.4 }], loadGrid);
+
+  expect(slopeDegrees).toBeCloseTo(3.5, 1);
+});
+
 test('only the positions in a missing tile are null', async () => {
   const loadGrid = async (tile) => (tile.x === SAMPLE_TILE.x ? createGrid(() => 700) : null);
   const positions = [getPixelPosition(100, 100), getPixelPosition(400, 100)];
