@@ -8,7 +8,7 @@ import { useOverlays } from './useOverlays.js';
 
 function BaseMapSource({ sourceId, camera }) {
   if (sourceId === 'elevation') {
-    return <HillshadeLayer id="relief" opacity={OUTDOOR_RELIEF_OPACITY} camera={camera} />;
+    return <HillshadeLayer name="relief" opacity={OUTDOOR_RELIEF_OPACITY} camera={camera} />;
   }
   return <RasterLayer sourceId={sourceId} opacity={1} camera={camera} />;
 }

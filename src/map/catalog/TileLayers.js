@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { MIN_STORED_ZOOM } from '../../offline/areaSelectors.js';
 import { useOfflineArea } from '../../offline/useOfflineArea.js';
 import { useTileUrl } from '../../offline/useTileUrl.js';
@@ -13,12 +14,16 @@ import {
   createVectorLayers,
 } from './layerGroups.js';
 import { MAP_ICONS } from './layerImages.js';
+import { selectSourceRetryCount } from './tileServerSlice.js';
 
 /** Draws `layers` from a catalog source: its stored tiles inside an offline area, or its server. */
-function TileLayerGroup({ id, sourceId, camera, layers, images }) {
+function TileLayerGroup({ name, sourceId, camera, layers, images }) {
   const { tileSources } = useRuntime();
   const url = useTileUrl(sourceId, camera);
   const storedMaxZoom = useOfflineArea(sourceId, camera)?.maxZoomBySource[sourceId];
+  const retryCount = useSelector((state) => selectSourceRetryCount(state, sourceId));
+  // MapLibre requests failed tiles at once only for a source with a new id.
+  const id = retryCount === 0 ? name : `${name}-${retryCount}`;
   const group = useMemo(() => {
     const source = { ...resolveTileSource(tileSources, sourceId), url };
     const storedZooms = storedMaxZoom !== undefined && {
@@ -32,12 +37,12 @@ function TileLayerGroup({ id, sourceId, camera, layers, images }) {
 
 export function RasterLayer({ sourceId, opacity, camera }) {
   const layers = useMemo(() => createRasterLayers(sourceId, opacity), [sourceId, opacity]);
-  return <TileLayerGroup id={sourceId} sourceId={sourceId} camera={camera} layers={layers} />;
+  return <TileLayerGroup name={sourceId} sourceId={sourceId} camera={camera} layers={layers} />;
 }
 
-export function HillshadeLayer({ id = 'hillshade', opacity, camera }) {
+export function HillshadeLayer({ name = 'hillshade', opacity, camera }) {
   const layers = useMemo(() => createHillshadeLayers(opacity), [opacity]);
-  return <TileLayerGroup id={id} sourceId="elevation" camera={camera} layers={layers} />;
+  return <TileLayerGroup name={name} sourceId="elevation" camera={camera} layers={layers} />;
 }
 
 export function VectorLayers({ styleId, camera }) {
@@ -49,7 +54,7 @@ export function VectorLayers({ styleId, camera }) {
   );
   return (
     <TileLayerGroup
-      id={styleId}
+      name={styleId}
       sourceId="vector"
       camera={camera}
       layers={layers}

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { containsPosition } from '../../geo/bounds.js';
 
 const createRectangle = (west, south, east, north) => [
@@ -52,8 +53,12 @@ function isInsideRing(ring, { lat, lon }) {
   return crossedEdges.length % 2 === 1;
 }
 
+// Selectors test the same camera centre after every action, and every GPS fix is an action.
+export const isInsideRegion = weakMapMemoize((region, position) =>
+  region.some((ring) => isInsideRing(ring, position)),
+);
+
 /** Returns whether a resolved tile source has data at `position`; with no `region` it is worldwide. */
 export function coversPosition({ bounds, region }, position) {
-  const isInRegion = !region || region.some((ring) => isInsideRing(ring, position));
-  return isInRegion && containsPosition(bounds, position);
+  return containsPosition(bounds, position) && (!region || isInsideRegion(region, position));
 }

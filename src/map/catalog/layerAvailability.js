@@ -13,6 +13,11 @@ export function getMinMapZoom(layer, source) {
   return layer.minMapZoom ?? source.minZoom - getZoomOffset(source);
 }
 
+/** Returns the zoom of the tiles that the map requests from `source` at `camera`. */
+export function getTileZoom(source, { zoom }) {
+  return Math.min(source.maxZoom, Math.max(0, Math.floor(zoom + getZoomOffset(source))));
+}
+
 function coversCamera(source, { center, zoom }) {
   const isWorldwide = zoom + getZoomOffset(source) < source.worldwideMaxZoom + 1;
   return coversPosition(isWorldwide ? { bounds: source.bounds } : source, center);

@@ -18,6 +18,7 @@ import {
   showOverlay,
 } from './layersSlice.js';
 import { selectLayerNotices } from './selectLayerNotices.js';
+import { tileServerSlice } from './tileServerSlice.js';
 
 const DENVER = { lat: 39.74, lon: -104.99 };
 const INNSBRUCK = { lat: 47.27, lon: 11.39 };
@@ -27,7 +28,7 @@ const TILE_SOURCES = Object.fromEntries(
 
 function createMapStore({ center = DENVER, zoom = 13, actions = [] } = {}) {
   const slices = [deviceSlice, layersSlice, locationSlice, mapSlice, offlineSlice, slopeSlice];
-  const store = createStore(slices);
+  const store = createStore([...slices, tileServerSlice]);
   [setCamera({ center, zoom, bearing: 0 }), ...actions].forEach(store.dispatch);
   return store;
 }

@@ -10,6 +10,8 @@ import { LayersButton } from './LayersButton.js';
 import { LayersSheet } from './LayersSheet.js';
 import { layersSlice } from './layersSlice.js';
 import { HillshadeLayer, RasterLayer } from './TileLayers.js';
+import { createTileServerProbe } from './tileServerProbe.js';
+import { tileServerSlice } from './tileServerSlice.js';
 
 const OVERLAY_COMPONENTS = {
   slope: { Layer: SlopeLayer, Details: SlopeLegend },
@@ -19,7 +21,7 @@ const OVERLAY_COMPONENTS = {
 };
 
 export const layersFeature = {
-  slices: [layersSlice, slopeSlice],
+  slices: [layersSlice, slopeSlice, tileServerSlice],
   persistedState: [
     {
       slice: layersSlice,
@@ -30,6 +32,7 @@ export const layersFeature = {
   createControllers: (runtime) => ({
     terrain: createTerrainController(runtime),
     slope: createSlopeController(runtime),
+    tileServerProbe: createTileServerProbe(runtime),
     initialBaseMap: createInitialBaseMapController(runtime),
   }),
   mapSheets: { layers: { Component: LayersSheet } },

@@ -1,3 +1,4 @@
+import { selectAreaInUse } from '../../offline/areaSelectors.js';
 import { moveCamera, selectCamera } from '../mapSlice.js';
 import { retrySlopeTiles, selectHasSlopeStatus } from '../slope/slopeSlice.js';
 import {
@@ -8,20 +9,37 @@ import {
 } from './layerAvailability.js';
 import { getLayer, resolveTileSource, TILE_OVERLAYS } from './layerCatalog.js';
 import { selectBaseMapId, selectOverlayOpacity, setBaseMap } from './layersSlice.js';
+import { retryTileSource, selectIsServerFailing } from './tileServerSlice.js';
 
 // A notice is `{ icon, message, actionLabel?, action? }`, where `action` is a Redux action.
 
 const ZOOM_MARGIN = 0.5;
 
-function createOfflineNotice(state, layer, camera) {
-  const storedBaseMap = TILE_OVERLAYS.includes(layer) ? null : selectStoredBaseMap(state, camera);
+/** Returns the notice fields that switch from `layer` to a downloaded base map, or null. */
+function selectStoredMapAction(state, layer, camera) {
+  const baseMap = TILE_OVERLAYS.includes(layer) ? null : selectStoredBaseMap(state, camera);
+  return baseMap ? { actionLabel: `Use ${baseMap.title}`, action: setBaseMap(baseMap.id) } : null;
+}
+
+function selectOfflineNotice(state, layer, camera) {
   return {
     icon: 'cloud-off-outline',
     message: `Offline — ${layer.title} not downloaded here`,
-    ...(storedBaseMap && {
-      actionLabel: `Use ${storedBaseMap.title}`,
-      action: setBaseMap(storedBaseMap.id),
-    }),
+    ...selectStoredMapAction(state, layer, camera),
+  };
+}
+
+function selectServerNotice(state, layer, camera) {
+  const [sourceId] = layer.sourceIds;
+  if (!selectIsServerFailing(state, sourceId) || selectAreaInUse(state, sourceId, camera)) {
+    return null;
+  }
+  return {
+    icon: 'cloud-alert-outline',
+    message: `${layer.title} is not loading`,
+    actionLabel: 'Reload',
+    action: retryTileSource(sourceId),
+    ...selectStoredMapAction(state, layer, camera),
   };
 }
 
@@ -51,9 +69,9 @@ function selectLayerNotice(state, tileSources, layer, replacement) {
       return createZoomNotice(tileSources, layer, camera);
     case 'offline':
       // Slope has a cache of its own, and reports the tiles that are really missing.
-      return layer.id === 'slope' ? null : createOfflineNotice(state, layer, camera);
+      return layer.id === 'slope' ? null : selectOfflineNotice(state, layer, camera);
     default:
-      return null;
+      return layer.id === 'slope' ? null : selectServerNotice(state, layer, camera);
   }
 }
 
