@@ -1,4 +1,4 @@
-import { getCumulativeDistancesM, getDistanceM } from '../geo/distance.js';
+import { findEdge, getCumulativeDistancesM, getDistanceM } from '../geo/distance.js';
 import { getCumulativeGainsM } from '../geo/gain.js';
 import { estimateDurationS } from '../routes/travelTime.js';
 
@@ -11,16 +11,8 @@ const INITIAL_WEIGHT_S = 240;
 const DECAY_TIME_S = 900;
 
 function interpolateValue(distancesM, values, distanceM) {
-  let lowIndex = 0;
-  let highIndex = distancesM.length - 1;
-  while (highIndex - lowIndex > 1) {
-    const middleIndex = (lowIndex + highIndex) >> 1;
-    if (distancesM[middleIndex] <= distanceM) lowIndex = middleIndex;
-    else highIndex = middleIndex;
-  }
-  const stepM = distancesM[highIndex] - distancesM[lowIndex];
-  const fraction = stepM > 0 ? (distanceM - distancesM[lowIndex]) / stepM : 1;
-  return values[lowIndex] + (values[highIndex] - values[lowIndex]) * fraction;
+  const { index, fraction } = findEdge(distancesM, distanceM);
+  return values[index] + (values[index + 1] - values[index]) * fraction;
 }
 
 /**

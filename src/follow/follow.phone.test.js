@@ -186,6 +186,20 @@ describe('screens', () => {
     expect(screen.queryByText(/after sunset/)).toBeNull();
   });
 
+  test('redraws the line only while the map is visible', async () => {
+    const runtime = await openRoute();
+    await pressButton('Start to finish');
+    const getHeadSource = () => screen.getByTestId('map-source-follow-head').props.source;
+    const initialSource = getHeadSource();
+
+    await act(() => runtime.platform.appState.setIsForeground(false));
+    await act(() => deliverFixes(runtime, [createFix({ northM: 200 })]));
+    expect(getHeadSource()).toBe(initialSource);
+
+    await act(() => runtime.platform.appState.setIsForeground(true));
+    expect(getHeadSource()).not.toEqual(initialSource);
+  });
+
   test('says that warnings need the screen on when notifications are declined', async () => {
     const runtime = await openRoute();
     runtime.platform.alerts.notificationPermission = 'undetermined';

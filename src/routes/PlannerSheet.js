@@ -20,13 +20,13 @@ import {
   setPreferredMode,
   setSelectedStopIndex,
 } from './plannerSlice.js';
-import { getActiveMode } from './services/plannerController.js';
+import { selectActiveMode } from './services/plannerController.js';
 import { summarizeLegs } from './summarizeLegs.js';
 
 function DraftOverview({ draft, onImport, onSave }) {
   const { services } = useRuntime();
   const dispatch = useDispatch();
-  const mode = useSelector((state) => getActiveMode(state, services));
+  const mode = useSelector((state) => selectActiveMode(state, services));
   const summary = useMemo(() => summarizeLegs(draft.legs), [draft.legs]);
   return (
     <>

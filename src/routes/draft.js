@@ -75,15 +75,15 @@ export function splitLeg(draft, legIndex) {
     1,
     distancesM.findIndex((distanceM) => distanceM > middleM),
   );
-  const joint = { ...leg.points[nextIndex - 1], ...stop };
+  const splitPoint = { ...leg.points[nextIndex - 1], ...stop };
   const fields = {
     status: leg.status === 'routing' ? 'routing' : 'measuring',
     failure: leg.failure,
     durationS: leg.durationS && leg.durationS / 2,
   };
   const halves = [
-    createLeg(leg.mode, [...leg.points.slice(0, nextIndex), joint], fields),
-    createLeg(leg.mode, [joint, ...leg.points.slice(nextIndex)], fields),
+    createLeg(leg.mode, [...leg.points.slice(0, nextIndex), splitPoint], fields),
+    createLeg(leg.mode, [splitPoint, ...leg.points.slice(nextIndex)], fields),
   ];
   return {
     ...draft,
@@ -153,7 +153,7 @@ export const hasElevation = ({ points }) => points.some(({ ele }) => ele !== und
 
 const lacksTerrain = (leg) => !hasElevation(leg) || Boolean(leg.slopeBands?.includes(null));
 
-/** Queues again the legs whose routing or terrain failed for want of a connection. */
+/** Queues again the legs whose routing or terrain failed without a connection. */
 export function retryLegs(draft) {
   const legs = draft.legs.map((leg, index) => {
     if (isRetryable(leg)) return connectStops(draft.stops[index], draft.stops[index + 1], leg.mode);

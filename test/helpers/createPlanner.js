@@ -39,7 +39,8 @@ export async function createPlanner({
   const store = createStore([accountSlice, deviceSlice, noticeSlice, librarySlice, plannerSlice]);
   const library = createLibrary({ store, platform });
   const services = { routing: createFakeRoutingService({ island, platform }) };
-  const runtime = { store, platform, library, services, terrain: TERRAIN, ...overrides };
+  const account = { addDeletionHandler: (handler) => (account.deletionHandler = handler) };
+  const runtime = { store, platform, account, library, services, terrain: TERRAIN, ...overrides };
   const planner = createPlannerController(runtime);
   await planner.start();
   store.dispatch(setPreferredMode(mode));

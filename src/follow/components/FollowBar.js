@@ -11,7 +11,10 @@ import { useUnits } from '../../ui/useUnits.js';
 import { describeRouteDirection } from '../describeRouteDirection.js';
 import { selectFollowStatus, selectSession } from '../followSlice.js';
 
-function describeStatus(status, name, units) {
+function selectLabel(state, units) {
+  const status = selectFollowStatus(state);
+  if (!status) return null;
+  const { name } = selectSession(state);
   if (status.hasArrived) return `Arrived · ${name}`;
   if (status.isOffRoute && status.position) return describeRouteDirection(status, units);
   return `${formatDistance(status.remainingDistanceM, units)} to go · ${name}`;
@@ -21,10 +24,9 @@ function describeStatus(status, name, units) {
 export function FollowBar() {
   const runtime = useRuntime();
   const units = useUnits();
-  const session = useSelector(selectSession);
-  const status = useSelector(selectFollowStatus);
-  if (!status) return null;
-  const { isOffRoute } = status;
+  const label = useSelector((state) => selectLabel(state, units));
+  const isOffRoute = useSelector((state) => selectFollowStatus(state)?.isOffRoute);
+  if (!label) return null;
   const color = isOffRoute ? colors.darkText : colors.text;
   return (
     <AccessoryBar isWarning={isOffRoute} onPress={() => showOnMap(runtime)}>
@@ -34,7 +36,7 @@ export function FollowBar() {
         color={isOffRoute ? color : colors.primaryText}
       />
       <AppText variant="label" color={color} numberOfLines={1} style={layoutStyles.fill}>
-        {describeStatus(status, session.name, units)}
+        {label}
       </AppText>
     </AccessoryBar>
   );

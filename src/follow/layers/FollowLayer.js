@@ -2,11 +2,15 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { LayerGroup } from '../../map/layers/LayerGroup.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { selectFollowStatus, selectSession } from '../followSlice.js';
+import { useIsScreenVisible } from '../../ui/useIsScreenVisible.js';
+import { selectFollowStatus, selectIsFollowing, selectSession } from '../followSlice.js';
 import { createConnectorGroup, createFollowGroups } from './followGroups.js';
 
-function FollowedLine({ status }) {
+function FollowedLine() {
   const { follow } = useRuntime();
+  const isVisible = useIsScreenVisible();
+  // A hidden map keeps its last status, so that a fix does not redraw it.
+  const status = useSelector(selectFollowStatus, (a, b) => a === b || !isVisible);
   const [groups] = useState(() => createFollowGroups(follow.getPoints()));
   const { position, nearestPosition, offRouteSinceMs } = status;
   const progressM = status.hasArrived ? Infinity : Math.round(status.progressM);
@@ -27,6 +31,6 @@ function FollowedLine({ status }) {
 
 export function FollowLayer() {
   const session = useSelector(selectSession);
-  const status = useSelector(selectFollowStatus);
-  return status && <FollowedLine key={session.id} status={status} />;
+  const isFollowing = useSelector(selectIsFollowing);
+  return isFollowing && <FollowedLine key={session.id} />;
 }

@@ -1,4 +1,4 @@
-import { getCumulativeDistancesM, getPositionAlong } from '../../geo/distance.js';
+import { findEdge, getCumulativeDistancesM, getPositionAlong } from '../../geo/distance.js';
 import { createGeoJsonSource, createLineFeatures } from '../../geo/geoJson.js';
 import { simplifyLine } from '../../geo/line.js';
 import { createLineGroup, createLineLayers } from '../../map/layers/lineGroup.js';
@@ -50,8 +50,9 @@ export function createFollowGroups(linePoints) {
   const distancesM = points.map(({ distanceM }) => distanceM);
 
   function findNextIndex(progressM) {
-    const index = distancesM.findIndex((distanceM) => distanceM > progressM);
-    return index === -1 ? points.length : index;
+    return progressM < distancesM.at(-1)
+      ? findEdge(distancesM, progressM).index + 1
+      : points.length;
   }
 
   const getTailIndex = (progressM) =>

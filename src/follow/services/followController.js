@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { GUEST_OWNER_ID, selectOwnerId } from '../../account/accountSlice.js';
+import { observeSignOut } from '../../account/observeSignOut.js';
 import { selectIsForeground } from '../../core/deviceSlice.js';
 import { showErrorNotice } from '../../core/noticeSlice.js';
 import { observeStore } from '../../core/observeStore.js';
@@ -136,11 +136,8 @@ export function createFollowController(runtime) {
       observeStore(store, selectIsForeground, (isForeground) => {
         if (isForeground && guidance) refreshNotificationPermission().catch(console.warn);
       });
-      // The next account must not see a line of the previous one.
-      observeStore(store, selectOwnerId, (ownerId, previousOwnerId) => {
-        if (guidance && previousOwnerId !== GUEST_OWNER_ID) {
-          enqueueChange(endFollowing).catch(console.warn);
-        }
+      observeSignOut(store, () => {
+        if (guidance) enqueueChange(endFollowing).catch(console.warn);
       });
       const session = selectSession(store.getState());
       if (session) await restoreSession(session);

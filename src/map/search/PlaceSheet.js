@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { showNotice } from '../../core/noticeSlice.js';
+import { truncateText } from '../../core/truncateText.js';
 import { addStopToRoute } from '../../routes/addStopToRoute.js';
 import { MAX_NAME_LENGTH } from '../../tracks/recordSchema.js';
 import { Button } from '../../ui/Button.js';
@@ -12,7 +13,7 @@ import { useAction } from '../../ui/useAction.js';
 import { MapSheet } from '../components/MapSheet.js';
 import { PositionDetails } from '../waypoints/components/PositionDetails.js';
 import { useTerrainAt } from '../waypoints/useTerrainAt.js';
-import { describeSaveFailure } from '../waypoints/useWaypointForm.js';
+import { describeSaveFailure } from '../waypoints/waypointSchema.js';
 import { describePlaceKind, formatPlaceSubtitle } from './placeKinds.js';
 
 /** A search result on the map. Params: `{ place }`. */
@@ -21,7 +22,7 @@ export function PlaceSheet({ place, onClose }) {
   const dispatch = useDispatch();
   const terrain = useTerrainAt(place);
   const { lat, lon } = place;
-  const name = place.name.slice(0, MAX_NAME_LENGTH);
+  const name = truncateText(place.name, MAX_NAME_LENGTH);
 
   const [saveWaypoint, isSaving] = useAction(async () => {
     await runtime.library.createRecord({

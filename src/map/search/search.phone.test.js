@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestRuntime } from '../../../test/helpers/createTestRuntime.js';
 import { createPoints, ORIGIN } from '../../../test/helpers/fixtures.js';
 import { renderApp } from '../../../test/helpers/renderApp.js';
+import { setUser } from '../../account/accountSlice.js';
 import { selectDraft } from '../../routes/plannerSlice.js';
-import { selectCameraTarget } from '../mapSlice.js';
+import { selectCameraTarget, selectTopSheet } from '../mapSlice.js';
+import { openPlace } from './openSearchResult.js';
+import { selectRecentPlaces } from './searchSlice.js';
 
 const createPlace = (name) => ({ name, kind: 'peak', region: '', ...ORIGIN });
 const pressButton = (name) =>
@@ -95,4 +99,15 @@ test('adds a result to the route', async () => {
   await waitFor(() =>
     expect(selectDraft(store.getState()).stops).toMatchObject([{ label: 'Osprey Peak' }]),
   );
+});
+
+test('signing out clears the recent places and closes the open one', async () => {
+  const runtime = await createTestRuntime();
+  runtime.store.dispatch(setUser({ uid: 'alice' }));
+  openPlace(runtime, createPlace('Home'));
+
+  runtime.store.dispatch(setUser(null));
+
+  expect(selectRecentPlaces(runtime.store.getState())).toEqual([]);
+  expect(selectTopSheet(runtime.store.getState())).toBeNull();
 });

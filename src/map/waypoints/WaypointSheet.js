@@ -16,7 +16,8 @@ import { useAction } from '../../ui/useAction.js';
 import { MapSheet } from '../components/MapSheet.js';
 import { PositionDetails } from './components/PositionDetails.js';
 import { useTerrainAt } from './useTerrainAt.js';
-import { describeSaveFailure, useWaypointForm, WAYPOINT_SCHEMA } from './useWaypointForm.js';
+import { useWaypointForm } from './useWaypointForm.js';
+import { describeSaveFailure, WAYPOINT_SCHEMA } from './waypointSchema.js';
 import { clearEdits, NEW_WAYPOINT_ID } from './waypointSlice.js';
 
 function WaypointEditor({ waypoint, position, onClose }) {

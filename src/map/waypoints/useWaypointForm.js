@@ -1,23 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { object, string, ValidationError } from 'yup';
-import { nameSchema } from '../../tracks/recordSchema.js';
 import { useForm } from '../../ui/useForm.js';
+import { WAYPOINT_SCHEMA } from './waypointSchema.js';
 import { selectDefaultWaypointName } from './waypointSelectors.js';
 import { clearEdits, NEW_WAYPOINT_ID, selectEdits, setEdits } from './waypointSlice.js';
-
-const MAX_NOTE_LENGTH = 2000;
-
-export const WAYPOINT_SCHEMA = object({
-  name: nameSchema,
-  note: string().trim().max(MAX_NOTE_LENGTH, 'Use at most 2,000 characters.'),
-});
-
-export function describeSaveFailure(error) {
-  return error instanceof ValidationError
-    ? error.message
-    : 'The waypoint could not be saved. Free some space on this phone and try again.';
-}
 
 /**
  * useForm for the name and note of `waypoint`, which is null for a new one. Adds `hasEdits`.

@@ -12,10 +12,13 @@ export const waypointSlice = createSlice({
     clearEdits(state, { payload: id }) {
       delete state.editsById[id];
     },
+    clearAllEdits(state) {
+      state.editsById = {};
+    },
   },
   selectors: { selectEdits: (state, id) => state.editsById[id] },
 });
 
 export const NEW_WAYPOINT_ID = 'new';
-export const { setEdits, clearEdits } = waypointSlice.actions;
+export const { setEdits, clearEdits, clearAllEdits } = waypointSlice.actions;
 export const { selectEdits } = waypointSlice.selectors;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ORIGIN } from '../../../test/helpers/fixtures.js';
 import { renderApp } from '../../../test/helpers/renderApp.js';
+import { setUser } from '../../account/accountSlice.js';
 import { selectDraft } from '../../routes/plannerSlice.js';
 import { selectWaypoints } from './waypointSelectors.js';
 
@@ -104,4 +105,15 @@ test('saves typed text before adding the waypoint to the route', async () => {
 
   await waitFor(() => expect(selectDraft(store.getState()).stops).toMatchObject([ORIGIN]));
   expect(getWaypoints()).toMatchObject([{ note: 'Spring' }]);
+});
+
+test('the next account does not see an unsaved note', async () => {
+  const { store } = await dropWaypoint();
+  await act(async () => store.dispatch(setUser({ uid: 'alice' })));
+  typeNote('Tree stand');
+
+  await act(async () => store.dispatch(setUser(null)));
+  await longPressMap(OTHER_POSITION);
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
 });

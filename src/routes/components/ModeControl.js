@@ -2,9 +2,9 @@ import { useSelector } from 'react-redux';
 import { IconLabel } from '../../ui/IconLabel.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
-import { getRoutingObstacle } from '../services/legResolver.js';
+import { selectRoutingProblem } from '../services/legResolver.js';
 
-const OBSTACLE_TEXTS = {
+const PROBLEM_TEXTS = {
   offline: { icon: 'cloud-off-outline', label: 'Offline — new legs are straight lines' },
   unconfigured: {
     icon: 'information-outline',
@@ -15,16 +15,16 @@ const OBSTACLE_TEXTS = {
 /** Trails, Roads or Straight; says why when only Straight is available. */
 export function ModeControl({ label, mode, onChange }) {
   const { services } = useRuntime();
-  const obstacle = useSelector((state) => getRoutingObstacle(state, services));
+  const problem = useSelector((state) => selectRoutingProblem(state, services));
   const options = [
-    { value: 'trails', label: 'Trails', disabled: obstacle !== null },
-    { value: 'roads', label: 'Roads', disabled: obstacle !== null },
+    { value: 'trails', label: 'Trails', disabled: problem !== null },
+    { value: 'roads', label: 'Roads', disabled: problem !== null },
     { value: 'straight', label: 'Straight' },
   ];
   return (
     <>
       <SegmentedControl label={label} options={options} value={mode} onChange={onChange} />
-      {obstacle && <IconLabel {...OBSTACLE_TEXTS[obstacle]} />}
+      {problem && <IconLabel {...PROBLEM_TEXTS[problem]} />}
     </>
   );
 }

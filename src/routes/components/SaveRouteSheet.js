@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { truncateText } from '../../core/truncateText.js';
 import { closeSheet } from '../../map/mapSlice.js';
 import { NameForm } from '../../tracks/components/NameForm.js';
 import { MAX_NAME_LENGTH } from '../../tracks/recordSchema.js';
@@ -11,7 +12,7 @@ import { selectDraft } from '../plannerSlice.js';
 function suggestName({ name, stops }) {
   const labels = [stops[0]?.label, stops.at(-1)?.label];
   const suggestion = labels[1] && [...new Set(labels)].filter(Boolean).join(' to ');
-  return (name || suggestion || 'New route').slice(0, MAX_NAME_LENGTH);
+  return truncateText(name || suggestion || 'New route', MAX_NAME_LENGTH);
 }
 
 export function SaveRouteSheet({ onClose }) {

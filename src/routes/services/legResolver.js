@@ -6,7 +6,7 @@ import { readLegTerrain } from './readLegTerrain.js';
 import { RoutingError } from './routingError.js';
 
 /** Returns why legs cannot be routed now: 'unconfigured', 'offline' or null. */
-export function getRoutingObstacle(state, services) {
+export function selectRoutingProblem(state, services) {
   if (!services.routing) return 'unconfigured';
   return selectIsOnline(state) ? null : 'offline';
 }
@@ -42,8 +42,8 @@ export function startLegResolver(runtime) {
   async function routeLeg(leg, signal) {
     const createFailure = (failure) => (draft) =>
       applyFailure(draft, draft.legs.indexOf(leg), failure);
-    const obstacle = getRoutingObstacle(store.getState(), services);
-    if (obstacle) return createFailure(obstacle);
+    const problem = selectRoutingProblem(store.getState(), services);
+    if (problem) return createFailure(problem);
     const { stops, legs } = selectDraft(store.getState());
     const [from, to] = stops.slice(legs.indexOf(leg));
     try {

@@ -1,7 +1,7 @@
-import { GUEST_OWNER_ID, selectOwnerId } from '../../account/accountSlice.js';
 import { selectIsOnline } from '../../core/deviceSlice.js';
 import { showErrorNotice } from '../../core/noticeSlice.js';
 import { observeStore } from '../../core/observeStore.js';
+import { truncateText } from '../../core/truncateText.js';
 import { selectRecord } from '../../tracks/librarySlice.js';
 import { MAX_NAME_LENGTH } from '../../tracks/recordSchema.js';
 import {
@@ -26,11 +26,11 @@ import {
   updateDraft,
 } from '../plannerSlice.js';
 import { createDraftStorage } from './draftStorage.js';
-import { getRoutingObstacle, startLegResolver } from './legResolver.js';
+import { selectRoutingProblem, startLegResolver } from './legResolver.js';
 
 /** Returns the mode of the next leg. */
-export function getActiveMode(state, services) {
-  return getRoutingObstacle(state, services) ? 'straight' : selectPreferredMode(state);
+export function selectActiveMode(state, services) {
+  return selectRoutingProblem(state, services) ? 'straight' : selectPreferredMode(state);
 }
 
 /** Edits, stores and saves the draft route. */
@@ -39,7 +39,7 @@ export function createPlannerController(runtime) {
   const storage = createDraftStorage(runtime);
 
   const getDraft = () => selectDraft(store.getState());
-  const getMode = () => getActiveMode(store.getState(), services);
+  const getMode = () => selectActiveMode(store.getState(), services);
   const commitEdit = (draft) => store.dispatch(commitDraft(draft));
   const retryFailedLegs = () => store.dispatch(updateDraft(retryLegs(getDraft())));
 
@@ -69,16 +69,11 @@ export function createPlannerController(runtime) {
       await storage.start();
       startLegResolver(runtime);
       observeStore(store, selectIsOnline, (isOnline) => isOnline && retryFailedLegs());
-      // The next account must not see a saved route of the previous one.
-      observeStore(store, selectOwnerId, (ownerId, previousOwnerId) => {
-        if (previousOwnerId === GUEST_OWNER_ID) return;
-        store.dispatch(resetDraft(getDraft().recordId ? EMPTY_DRAFT : getDraft()));
-      });
     },
 
     /** `stop` is `{ lat, lon, label? }`. */
     addStop({ lat, lon, label }) {
-      const stop = { lat, lon, ...(label && { label: label.slice(0, MAX_NAME_LENGTH) }) };
+      const stop = { lat, lon, ...(label && { label: truncateText(label, MAX_NAME_LENGTH) }) };
       if (checkStopCount()) commitEdit(appendStop(getDraft(), stop, getMode()));
     },
 
@@ -94,7 +89,7 @@ export function createPlannerController(runtime) {
     deleteStop: (stopIndex) => commitEdit(deleteStop(getDraft(), stopIndex, getMode())),
     setLegMode: (legIndex, mode) => commitEdit(rerouteLeg(getDraft(), legIndex, mode)),
     reverseRoute: () =>
-      commitEdit(reverseDraft(getDraft(), !getRoutingObstacle(store.getState(), services))),
+      commitEdit(reverseDraft(getDraft(), !selectRoutingProblem(store.getState(), services))),
     clearRoute: () => commitEdit(EMPTY_DRAFT),
     importLine: ({ name, points }) =>
       commitEdit({ ...EMPTY_DRAFT, name, source: 'gpx', ...splitLine(points) }),

@@ -1,10 +1,12 @@
 import { createMemoryBackend } from '../../../test/fakes/fakeStorage.js';
 import { createPlanner, moveNorth, PEAK } from '../../../test/helpers/createPlanner.js';
 import { createPoints, ORIGIN } from '../../../test/helpers/fixtures.js';
+import { waitUntil } from '../../../test/helpers/waitUntil.js';
 import { setUser } from '../../account/accountSlice.js';
 import { selectNotice } from '../../core/noticeSlice.js';
 import { getLineLengthM } from '../../geo/distance.js';
 import { selectRecords } from '../../tracks/librarySlice.js';
+import { selectCanUndo } from '../plannerSlice.js';
 
 test('the draft reopens with its geometry and no routing server', async () => {
   const { backend, resolveDraft } = await createPlanner();
@@ -77,4 +79,49 @@ test("signing out removes the account's route from the planner", async () => {
   store.dispatch(setUser(null));
 
   expect(getDraft().stops).toEqual([]);
+});
+
+describe('an unsaved draft', () => {
+  async function signOutWithDraft() {
+    const context = await createPlanner({ mode: 'straight' });
+    context.store.dispatch(setUser({ uid: 'alice' }));
+    await context.resolveDraft(ORIGIN, moveNorth(300));
+    context.store.dispatch(setUser(null));
+    return context;
+  }
+
+  test('is hidden from the next account', async () => {
+    const { store, getDraft } = await signOutWithDraft();
+
+    store.dispatch(setUser({ uid: 'bob' }));
+
+    expect(getDraft().stops).toEqual([]);
+    expect(selectCanUndo(store.getState())).toBe(false);
+  });
+
+  test('returns when its owner signs in again', async () => {
+    const { store, getDraft } = await signOutWithDraft();
+
+    store.dispatch(setUser({ uid: 'alice' }));
+
+    await waitUntil(() => getDraft().stops.length > 0);
+    expect(getDraft().stops).toHaveLength(2);
+  });
+
+  test('is erased with its account', async () => {
+    const { account, platform } = await signOutWithDraft();
+
+    await account.deletionHandler('alice');
+
+    expect(await platform.files.listDirectory('documents/planner')).toEqual(['draft.json']);
+  });
+
+  test('of a guest continues after sign-in', async () => {
+    const { store, resolveDraft } = await createPlanner({ mode: 'straight' });
+    await resolveDraft(ORIGIN, moveNorth(300));
+
+    store.dispatch(setUser({ uid: 'alice' }));
+
+    expect((await resolveDraft()).stops).toHaveLength(2);
+  });
 });

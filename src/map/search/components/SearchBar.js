@@ -20,7 +20,7 @@ function AccountButton() {
   return (
     <IconButton label="Account and settings" onPress={() => navigator.openScreen('Settings')}>
       {user ? (
-        <Avatar name={user.displayName || user.email} userId={user.uid} size={AVATAR_SIZE} />
+        <Avatar name={user.displayName || user.email} color={colors.primary} size={AVATAR_SIZE} />
       ) : (
         <View style={styles.guestAvatar}>
           <Icon name="account" size={20} />

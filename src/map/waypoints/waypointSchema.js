@@ -1,0 +1,15 @@
+import { object, string, ValidationError } from 'yup';
+import { nameSchema } from '../../tracks/recordSchema.js';
+
+export const MAX_NOTE_LENGTH = 2000;
+
+export const WAYPOINT_SCHEMA = object({
+  name: nameSchema,
+  note: string().trim().max(MAX_NOTE_LENGTH, 'Use at most 2,000 characters.'),
+});
+
+export function describeSaveFailure(error) {
+  return error instanceof ValidationError
+    ? error.message
+    : 'The waypoint could not be saved. Free some space on this phone and try again.';
+}
