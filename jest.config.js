@@ -20,7 +20,6 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'standard-navigation',
   'suncalc',
-  'txml',
 ];
 
 const sharedOptions = {

@@ -1,22 +1,9 @@
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import getPort from 'get-port';
 import { PROJECT_ID } from '../firebaseProject.js';
 import { requireProgram, startServerProcess } from './childProcess.mjs';
 
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
-
-function assembleRules() {
-  const fragments = ['circle', 'community'].map((name) =>
-    readFileSync(`firestore/${name}.rules`, 'utf8'),
-  );
-  const rules = readFileSync('firestore.rules', 'utf8').replace(
-    / {2}\}\n\}\n$/,
-    (end) => fragments.join('\n') + end,
-  );
-  mkdirSync('output', { recursive: true });
-  writeFileSync('output/firestore.rules', rules);
-  return 'output/firestore.rules';
-}
 
 /** Returns the variables that point the Admin SDK and the tests at `emulators`. */
 export function getEmulatorEnvironment({ host, ports }) {
@@ -41,7 +28,6 @@ export async function startEmulators({ host, signal }) {
     config.emulators[name] = { host, port: ports[name] };
   }
   config.emulators.firestore.websocketPort = await getPort({ host });
-  config.firestore.rules = assembleRules();
   const configPath = `firebase.emulators-${ports.hub}.json`;
   writeFileSync(configPath, JSON.stringify(config));
   try {

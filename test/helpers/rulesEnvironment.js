@@ -12,7 +12,7 @@ export function setUpRulesEnvironment() {
     // A project of its own, so that no Cloud Function reacts to these writes.
     environment = await initializeTestEnvironment({
       projectId: 'demo-headland-rules',
-      firestore: { rules: readFileSync('output/firestore.rules', 'utf8') },
+      firestore: { rules: readFileSync('firestore.rules', 'utf8') },
     });
   });
   beforeEach(() => environment.clearFirestore());
