@@ -12,6 +12,9 @@ const SAMPLE_COUNT = 60;
 const MAX_INPUT_COUNT = 240;
 const FLAT_VALUES = [0, 0];
 
+// The chart is the panel's costliest part, so it is redrawn less often as the track grows.
+const selectProfileRevision = (state) => Math.floor(2 * Math.sqrt(selectPointCount(state)));
+
 /** Takes a bounded number of points, so the cost does not grow with the track. */
 function samplePoints(points) {
   const count = Math.min(points.length, MAX_INPUT_COUNT);
@@ -21,8 +24,8 @@ function samplePoints(points) {
 
 export const LiveProfile = memo(function LiveProfile() {
   const { recorder } = useRuntime();
-  // The recorder extends its array in place; the count triggers the render.
-  useSelector(selectPointCount);
+  // The recorder extends its array in place; the revision triggers the render.
+  useSelector(selectProfileRevision);
   const samples = createElevationProfile(samplePoints(recorder.getPoints()), SAMPLE_COUNT);
   const hasProfile = samples.length > 0;
   const values = hasProfile ? samples.map(({ ele }) => ele) : FLAT_VALUES;
