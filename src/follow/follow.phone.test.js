@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeClock } from '../../test/fakes/fakePlatform.js';
 import { createTestRuntime } from '../../test/helpers/createTestRuntime.js';
 import { createFix, createWalk, ORIGIN, START_MS } from '../../test/helpers/fixtures.js';
+import { pressButton } from '../../test/helpers/pressButton.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
 import { setUser } from '../account/accountSlice.js';
 import { selectNotice } from '../core/noticeSlice.js';
@@ -18,11 +19,6 @@ const OFF_ROUTE_FIXES = createWalk({ durationS: 60, speed: 0, eastM: 60, northM:
 const getStatus = ({ store }) => selectFollowStatus(store.getState());
 const listEffects = ({ platform }, effectType) =>
   platform.effects.filter(({ type }) => type === effectType).map(({ value }) => value);
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function deliverFixes({ platform }, fixes) {
   for (const fix of fixes) {

@@ -1,15 +1,11 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ORIGIN } from '../../test/helpers/fixtures.js';
+import { pressButton } from '../../test/helpers/pressButton.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
 import { offsetPosition } from '../geo/distance.js';
 import { selectRecords } from '../tracks/librarySlice.js';
 import { addStopToRoute } from './addStopToRoute.js';
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 const pressMap = (northM) =>
   act(async () => screen.getByTestId('map-view').props.onPress(offsetPosition(ORIGIN, 0, northM)));

@@ -1,15 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_ADAPTER } from '../../test/fakes/fakeBluetooth.js';
 import { createTestRuntime } from '../../test/helpers/createTestRuntime.js';
+import { pressButton } from '../../test/helpers/pressButton.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
 import { selectStripKeys, setRememberedAdapter } from './vehicleSlice.js';
 
 let runtime;
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 /** Opens the Vehicle screen in a new process that remembers the adapter. */
 async function openWithRememberedAdapter(options) {
@@ -51,4 +47,16 @@ test('allows at most four readings in the strip', async () => {
 
   expect(selectStripKeys(runtime.store.getState())).toHaveLength(4);
   expect(screen.getByRole('checkbox', { name: 'Throttle' })).toBeDisabled();
+});
+
+test('a reading re-renders no gauge while another tab is shown', async () => {
+  await openWithRememberedAdapter();
+  const label = 'RPM: 6,543 rpm';
+  await act(async () => runtime.navigator.openScreen('Tracks'));
+
+  act(() => runtime.vehicle.readings.addValue('rpm', 6543));
+  expect(screen.queryAllByLabelText(label, { includeHiddenElements: true })).toHaveLength(0);
+
+  await act(async () => runtime.navigator.openScreen('Vehicle'));
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../test/helpers/createTestRuntime.js';
 import { createPoints, ORIGIN } from '../../../test/helpers/fixtures.js';
+import { pressButton } from '../../../test/helpers/pressButton.js';
 import { renderApp } from '../../../test/helpers/renderApp.js';
 import { setUser } from '../../account/accountSlice.js';
 import { selectDraft } from '../../routes/plannerSlice.js';
@@ -9,8 +10,6 @@ import { openPlace } from './openSearchResult.js';
 import { selectRecentPlaces } from './searchSlice.js';
 
 const createPlace = (name) => ({ name, kind: 'peak', region: '', ...ORIGIN });
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const typeQuery = (text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Place, track or coordinates'), text));
 

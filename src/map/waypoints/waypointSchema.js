@@ -1,7 +1,5 @@
 import { object, string, ValidationError } from 'yup';
-import { nameSchema } from '../../tracks/recordSchema.js';
-
-export const MAX_NOTE_LENGTH = 2000;
+import { MAX_NOTE_LENGTH, nameSchema } from '../../tracks/recordSchema.js';
 
 export const WAYPOINT_SCHEMA = object({
   name: nameSchema,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ORIGIN } from '../../../test/helpers/fixtures.js';
+import { pressButton } from '../../../test/helpers/pressButton.js';
 import { renderApp } from '../../../test/helpers/renderApp.js';
 import { setUser } from '../../account/accountSlice.js';
 import { selectDraft } from '../../routes/plannerSlice.js';
@@ -7,8 +8,6 @@ import { selectWaypoints } from './waypointSelectors.js';
 
 const OTHER_POSITION = { lat: 47.76, lon: -123.42 };
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const typeNote = (text) => fireEvent.changeText(screen.getByLabelText('Note'), text);
 
 async function longPressMap(position) {

@@ -7,9 +7,9 @@ export function PlanRouteChip({ hasPanel }) {
   return (
     <Chip
       isFloating
+      isIconOnly={hasPanel}
       icon="vector-polyline"
-      aria-label="Plan route"
-      label={hasPanel ? 'Plan' : 'Plan route'}
+      label="Plan route"
       onPress={() => openPlanner(runtime)}
     />
   );

@@ -1,22 +1,13 @@
+import { truncateText } from '../../core/truncateText.js';
+import { waitForNextTask } from '../../core/waitForNextTask.js';
 import { getLineLengthM } from '../../geo/distance.js';
 import { GpxError } from '../../gpx/GpxError.js';
 import { listLines } from '../../gpx/listLines.js';
 import { parseGpxInSteps } from '../../gpx/parseGpx.js';
-import { MAX_NAME_LENGTH } from '../../tracks/recordSchema.js';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../tracks/recordSchema.js';
 
 export const MAX_FILE_SIZE_MB = 50;
 const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
-const MAX_NOTE_LENGTH = 2000;
-
-export const waitForNextTask = () => new Promise((resolve) => setTimeout(resolve, 0));
-
-/** Cuts `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
-function truncateText(text, maxLength) {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trimEnd();
-}
 
 function describeLine(line, defaultName) {
   return {

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { showNotice } from '../../core/noticeSlice.js';
+import { waitForNextTask } from '../../core/waitForNextTask.js';
+import { formatList } from '../../ui/formatList.js';
 import { formatCount } from '../../ui/formatUnits.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { waitForNextTask } from './readGpxDocument.js';
 import { saveImportedItem } from './saveImportedItem.js';
 
 /** Returns text such as "2 tracks, 1 route and 14 waypoints". */
@@ -12,7 +13,7 @@ function describeRecords(records) {
     const count = records.filter((record) => record.kind === kind).length;
     return count > 0 ? formatCount(count, kind) : [];
   });
-  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
+  return formatList(phrases);
 }
 
 /**

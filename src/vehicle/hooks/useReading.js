@@ -1,11 +1,17 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useRuntime } from '../../ui/runtimeContext.js';
+import { useIsScreenVisible } from '../../ui/useIsScreenVisible.js';
 import { useUnits } from '../../ui/useUnits.js';
 import { formatReading } from '../readings.js';
 
+/** A hidden screen does not subscribe, because readings arrive several times a second. */
 function useReadingStore(key, getSnapshot) {
   const { readings } = useRuntime().vehicle;
-  const subscribe = useCallback((listener) => readings.subscribe(key, listener), [readings, key]);
+  const isVisible = useIsScreenVisible();
+  const subscribe = useCallback(
+    (listener) => (isVisible ? readings.subscribe(key, listener) : () => {}),
+    [readings, key, isVisible],
+  );
   return useSyncExternalStore(subscribe, () => getSnapshot(readings));
 }
 

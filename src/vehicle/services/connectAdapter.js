@@ -1,5 +1,5 @@
+import { waitForPromise } from '../../core/abortable.js';
 import { createCommandChannel } from '../elm327/createCommandChannel.js';
-import { waitForPromise } from './abortable.js';
 import { listSerialPorts } from './listSerialPorts.js';
 
 // The first subscription to an adapter that bonds waits for the system's pairing dialog.

@@ -1,5 +1,5 @@
+import { waitForDelay } from '../../core/abortable.js';
 import { AdapterFaultError } from '../elm327/createCommandChannel.js';
-import { waitForDelay } from './abortable.js';
 
 const DETECTION_INTERVAL_MS = 5000;
 // Limits a fast adapter to about 7 rpm samples a second, which is all that a gauge can show.

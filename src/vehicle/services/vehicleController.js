@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { runAbortable, waitForDelay, waitForPromise } from '../../core/abortable.js';
 import { selectIsForeground } from '../../core/deviceSlice.js';
 import { observeStore } from '../../core/observeStore.js';
 import { createElm327Client } from '../elm327/createElm327Client.js';
@@ -14,7 +15,6 @@ import {
   setStatus,
   setSupportedKeys,
 } from '../vehicleSlice.js';
-import { runAbortable, waitForDelay, waitForPromise } from './abortable.js';
 import { connectAdapter, NotAnAdapterError } from './connectAdapter.js';
 import { createReadingStore } from './createReadingStore.js';
 import { pollVehicle } from './pollVehicle.js';

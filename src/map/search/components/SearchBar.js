@@ -56,6 +56,7 @@ export function SearchChip({ hasPanel }) {
   return (
     <Chip
       isFloating
+      isIconOnly
       icon="magnify"
       label="Search"
       onPress={() => dispatch(openSheet({ name: 'search' }))}
