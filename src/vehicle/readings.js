@@ -1,6 +1,5 @@
+import { formatPercent } from '../ui/formatPercent.js';
 import { formatNumber, formatSpeed, formatTemperature, UNKNOWN_VALUE } from '../ui/formatUnits.js';
-
-const formatPercent = (value) => `${formatNumber(value)} %`;
 
 /**
  * The readings in display order. `maxAgeMs` is when a value becomes stale, and allows for a slow

@@ -6,17 +6,22 @@ import { ForecastSection } from './components/ForecastSection.js';
 import { TideSection } from './components/TideSection.js';
 import { listActiveAlerts } from './forecast.js';
 import { useCenterWeather } from './hooks/useCenterWeather.js';
+import { MINUTE_MS } from './zonedTime.js';
 
 const CREDITS_BY_PROVIDER = {
   nws: 'Forecast by the National Weather Service.',
   openMeteo: 'Weather data by Open-Meteo.com.',
 };
 
-function describeAlertCheck({ status, value }, nowMs) {
+// Twice the refresh interval of alerts.
+const MAX_ALERT_CHECK_AGE_MS = 10 * MINUTE_MS;
+
+function describeAlertCheck({ status, value, updatedAtMs }, nowMs) {
   if (value === null) return 'Weather alerts are not available for this place.';
   if (status === 'offline') return 'New weather alerts need a connection.';
-  const hasNone = status === 'ready' && listActiveAlerts(value, nowMs).length === 0;
-  return hasNone ? 'No active weather alerts.' : null;
+  if (status !== 'ready') return null;
+  if (nowMs - updatedAtMs > MAX_ALERT_CHECK_AGE_MS) return 'Checking for weather alerts…';
+  return listActiveAlerts(value, nowMs).length === 0 ? 'No active weather alerts.' : null;
 }
 
 export function WeatherSheet({ onClose }) {

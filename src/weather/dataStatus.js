@@ -2,7 +2,7 @@
  * Returns 'loading', 'ready', 'offline' or 'failed' for a cache entry. An entry that is offline or
  * has failed can still hold its last value.
  */
-export function getEntryStatus({ value, failure, isRestored }, isOnline) {
+function getEntryStatus({ value, failure, isRestored }, isOnline) {
   if (!isRestored) return 'loading';
   if (!isOnline || failure?.error.reason === 'network') return 'offline';
   if (failure) return 'failed';

@@ -1,9 +1,4 @@
-import {
-  formatElevation,
-  formatSpeed,
-  formatTemperature,
-  UNKNOWN_VALUE,
-} from '../ui/formatUnits.js';
+import { formatElevation, formatSpeed, formatTemperature } from '../ui/formatUnits.js';
 import { MINUTE_MS } from './zonedTime.js';
 
 const COMPASS_ABBREVIATIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
@@ -22,10 +17,6 @@ export function formatWindFigure(windSpeedMps, units) {
 export function formatWindLabel(directionDegrees) {
   if (directionDegrees === null) return 'Wind';
   return `${COMPASS_ABBREVIATIONS[Math.round(directionDegrees / 45) % 8]} wind`;
-}
-
-export function formatPercent(percent) {
-  return percent === null ? UNKNOWN_VALUE : `${Math.round(percent)} %`;
 }
 
 /** Returns "50 min", "2 h" or "1 h 50 min". */

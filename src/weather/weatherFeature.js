@@ -35,7 +35,7 @@ export const weatherFeature = {
       title: 'Weather radar',
       subtitle: 'Rain and snow in the last hour',
       icon: 'radar',
-      defaultOpacity: 0.6,
+      defaultOpacity: 0.55,
       attribution: 'Radar: NOAA / National Weather Service.',
       Layer: RadarLayer,
       Details: RadarDetails,

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { island } from '../../dev/island.js';
 import { createFix, ORIGIN } from '../../test/helpers/fixtures.js';
+import { pressButton } from '../../test/helpers/pressButton.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
 import { setUnits } from '../core/settingsSlice.js';
 import { getBounds, padBounds } from '../geo/bounds.js';
 import { getBearingDegrees, offsetPosition } from '../geo/distance.js';
 import { showOverlay } from '../map/catalog/layersSlice.js';
-import { setCamera } from '../map/mapSlice.js';
+import { closeSheet, setCamera } from '../map/mapSlice.js';
+import { HOUR_MS } from './zonedTime.js';
 
 const DENVER = { lat: 39.74, lon: -104.99 };
 const TIDE_CURVE = 'Tide curve for today and tomorrow';
@@ -32,8 +34,7 @@ async function renderMap({ center = ORIGIN, scenarios = {}, services } = {}) {
 
 async function renderSheet(options) {
   const runtime = await renderMap(options);
-  const chip = screen.getByRole('button', { name: /^Weather & tides/ });
-  await act(async () => fireEvent.press(chip));
+  await pressButton(/^Weather & tides/);
   return runtime;
 }
 
@@ -72,6 +73,18 @@ describe('the sheet', () => {
     expect(screen.getByText(/Stay off ridges/)).toBeOnTheScreen();
   });
 
+  test('does not report "no alerts" from an old check while a new one is pending', async () => {
+    const runtime = await renderSheet();
+    await screen.findByText(/^No active weather alerts/);
+    await dispatchAction(runtime, closeSheet('weather'));
+
+    runtime.services.weather.scenario = 'unresponsive';
+    runtime.platform.clock.advanceTime(3 * HOUR_MS);
+    await pressButton(/^Weather & tides/);
+
+    expect(screen.getByText(/^Checking for weather alerts/)).toBeOnTheScreen();
+  });
+
   test('says that an inland place has no tide station', async () => {
     await renderSheet({ center: DENVER });
 
@@ -106,7 +119,10 @@ describe('radar', () => {
 
     fireEvent(await screen.findByLabelText('Radar time'), 'valueChange', 1);
 
-    expect(getRadarPaints().map((paint) => paint['raster-opacity'])).toEqual([0, 1, 0, 0, 0, 0]);
+    const maxOpacities = getRadarPaints().map(
+      ({ 'raster-opacity': [, , , , firstStopOpacity] }) => firstStopOpacity,
+    );
+    expect(maxOpacities).toEqual([0, 1, 0, 0, 0, 0]);
     expect(screen.getByText('50 min ago')).toBeOnTheScreen();
   });
 
@@ -157,4 +173,20 @@ test('the road sign shows the posted unit, not the chosen one', async () => {
   await act(() => runtime.location.receiveFixes([fix]));
 
   expect(await screen.findByLabelText('Speed limit 55 mph')).toBeOnTheScreen();
+});
+
+test('a camera move within the same tiles keeps the source of the speed limits', async () => {
+  const bounds = padBounds(getBounds([ORIGIN]), 3000);
+  const moveCenter = (eastM) =>
+    setCamera({ center: offsetPosition(ORIGIN, eastM, 0), zoom: 13, bearing: 0, bounds });
+  const getSource = () => screen.getByTestId('map-source-speed-limits').props.source;
+  const runtime = await renderMap();
+  await dispatchAction(runtime, moveCenter(-2000));
+  await turnOnOverlay(runtime, 'speedLimits');
+  const source = getSource();
+  expect(source.data.features).not.toHaveLength(0);
+
+  await dispatchAction(runtime, moveCenter(2000));
+
+  expect(getSource()).toBe(source);
 });

@@ -1,14 +1,8 @@
 import { expect, test } from '../browser/fixtures.js';
+import { moveCamera } from '../browser/store.js';
 
 const OSPREY_PEAK = { lat: 47.775, lon: -123.421 };
 const PORT_ALDER = { lat: 47.695, lon: -123.428 };
-
-function moveCamera({ page }, center, zoom) {
-  return page.evaluate(
-    (payload) => window.devControls.runtime.store.dispatch({ type: 'map/moveCamera', payload }),
-    { center, zoom },
-  );
-}
 
 async function chooseLayers(phone, baseMapTitle, ...toggledOverlayTitles) {
   await phone.pressButton('Layers');
@@ -54,6 +48,14 @@ test('layers', async ({ launchPhone }) => {
 
   await moveCamera(phone, { lat: 47.775, lon: -123.53 }, 12);
   await phone.saveScreenshot('layers-topo');
+
+  await phone.page.route('**/satellite/**', (route) => route.fulfill({ status: 429 }));
+  await chooseLayers(phone, 'Satellite');
+  await moveCamera(phone, { lat: 47.7, lon: -122.2 }, 12);
+  await expect(phone.getText('Satellite is not loading')).toBeVisible();
+  await phone.saveScreenshot('layers-server-failure');
+
+  await moveCamera(phone, { lat: 47.775, lon: -123.53 }, 12);
   await phone.setControls({ isOffline: true });
   await chooseLayers(phone, 'Topo', 'Slope angle');
   await expect(phone.getText('No slope data in hatched areas')).toBeVisible();

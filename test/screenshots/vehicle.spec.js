@@ -1,4 +1,5 @@
 import { expect, test } from '../browser/fixtures.js';
+import { showOverlay } from '../browser/store.js';
 
 const setAdapterState = (phone, changes) =>
   phone.page.evaluate(
@@ -70,16 +71,14 @@ test('gauge strip while recording', async ({ launchPhone }) => {
   await phone.pressButton('Vehicle');
   await phone.pressButton('Scan for adapters');
   await phone.pressButton('Connect to OBDLink CX');
+  await phone.page.getByRole('checkbox', { name: 'Battery' }).click();
   await phone.pressButton('Back');
   await phone.page.getByRole('button', { name: /^Record/ }).click();
   await phone.skipSeconds(120);
   await expect(phone.page.getByLabel(/^Coolant: \d/)).toBeVisible();
   await phone.saveScreenshot('vehicle-strip-recording');
 
-  await phone.page.evaluate((action) => window.devControls.runtime.store.dispatch(action), {
-    type: 'layers/showOverlay',
-    payload: { id: 'radar', defaultOpacity: 0.6 },
-  });
+  await showOverlay(phone, 'radar', 0.55);
   await expect(phone.getButton('Play radar')).toBeVisible();
   await phone.saveScreenshot('vehicle-strip-radar');
 });

@@ -1,12 +1,7 @@
 import { expect, test } from '../browser/fixtures.js';
+import { dispatchAction, moveCamera, showOverlay } from '../browser/store.js';
 
 const PORT_ALDER = { lat: 47.698556, lon: -123.427792 };
-
-const dispatchAction = (phone, type, payload) =>
-  phone.page.evaluate((action) => window.devControls.runtime.store.dispatch(action), {
-    type,
-    payload,
-  });
 
 const setScenario = (phone, serviceName, scenario) =>
   phone.page.evaluate(
@@ -14,16 +9,10 @@ const setScenario = (phone, serviceName, scenario) =>
     [serviceName, scenario],
   );
 
-const moveMap = (phone, center, zoom = 12) =>
-  dispatchAction(phone, 'map/moveCamera', { center, zoom });
-
-const showOverlay = (phone, id, defaultOpacity = 1) =>
-  dispatchAction(phone, 'layers/showOverlay', { id, defaultOpacity });
-
 test('weather sheet', async ({ launchPhone }) => {
   const phone = await launchPhone();
   const { page } = phone;
-  await moveMap(phone, { lat: 47.71, lon: -123.42 });
+  await moveCamera(phone, { lat: 47.71, lon: -123.42 });
   await expect(page.getByText(/° · Wind \d/)).toBeVisible();
   await phone.saveScreenshot('weather-chip');
   await page.getByRole('button', { name: /^Weather & tides/ }).click();
@@ -34,23 +23,23 @@ test('weather sheet', async ({ launchPhone }) => {
   await phone.saveScreenshot('weather-tide-cursor');
 
   await setScenario(phone, 'weather', 'alerts');
-  await moveMap(phone, { lat: 41.7, lon: -87.6 });
+  await moveCamera(phone, { lat: 41.7, lon: -87.6 });
   await page.getByRole('button', { name: /High Wind Warning/ }).click();
   await phone.saveScreenshot('weather-alerts');
 
   await setScenario(phone, 'weather', 'unresponsive');
   await setScenario(phone, 'tides', 'failing');
-  await moveMap(phone, { lat: 47.79, lon: -123.54 });
+  await moveCamera(phone, { lat: 47.79, lon: -123.54 });
   await expect(phone.getText('Could not load tides')).toBeVisible();
   await phone.saveScreenshot('weather-loading-and-error');
 
   await setScenario(phone, 'weather', 'noCoverage');
-  await moveMap(phone, { lat: 47, lon: -126 });
+  await moveCamera(phone, { lat: 47, lon: -126 });
   await expect(phone.getText('No forecast for this place')).toBeVisible();
   await phone.saveScreenshot('weather-no-coverage');
 
   await phone.setControls({ isOffline: true });
-  await moveMap(phone, { lat: 47.71, lon: -123.31 });
+  await moveCamera(phone, { lat: 47.71, lon: -123.31 });
   await expect(phone.getButton('Go to the nearest saved forecast')).toBeVisible();
   await phone.saveScreenshot('weather-offline-empty');
   await phone.pressButton('Go to the nearest saved forecast');
@@ -61,8 +50,8 @@ test('weather sheet', async ({ launchPhone }) => {
 test('weather overlays', async ({ launchPhone }) => {
   const phone = await launchPhone();
   const { page } = phone;
-  await moveMap(phone, PORT_ALDER, 9.5);
-  await showOverlay(phone, 'radar', 0.6);
+  await moveCamera(phone, PORT_ALDER, 9.5);
+  await showOverlay(phone, 'radar', 0.55);
   await showOverlay(phone, 'tideStations');
   await showOverlay(phone, 'speedLimits');
   await expect(phone.getButton('Play radar')).toBeVisible();

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../ui/AppText.js';
+import { floatingCardStyle } from '../../ui/floatingCardStyle.js';
 import { Icon } from '../../ui/Icon.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { colors, radii, shadows, sizes, spacing } from '../../ui/theme.js';
+import { colors, sizes, spacing } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { selectTopSheet } from '../mapSlice.js';
 import { selectLayerNotices } from './selectLayerNotices.js';
@@ -56,9 +57,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.bar,
-    ...shadows.floating,
+    ...floatingCardStyle,
   },
   message: { paddingVertical: spacing.sm },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SLOPE_BANDS } from '../../terrain/slopeBands.js';
 import { AppText } from '../../ui/AppText.js';
+import { floatingCardStyle } from '../../ui/floatingCardStyle.js';
 import { Row } from '../../ui/Row.js';
-import { colors, radii, shadows, spacing } from '../../ui/theme.js';
+import { colors, radii, spacing } from '../../ui/theme.js';
 import { selectHasSlopeStatus, selectSlopeEntries } from './slopeSlice.js';
 
 const BAND_DESCRIPTION =
@@ -63,9 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: 6,
-    borderRadius: radii.card,
-    backgroundColor: colors.bar,
     pointerEvents: 'none',
-    ...shadows.floating,
+    ...floatingCardStyle,
   },
 });

@@ -2,6 +2,7 @@ import { truncateText } from '../../core/truncateText.js';
 import { createGeoJsonSource, createPointFeature } from '../../geo/geoJson.js';
 import { colors } from '../../ui/theme.js';
 import { FONTS } from '../catalog/layerCatalog.js';
+import { splitLabelLayers } from '../layers/splitLabelLayers.js';
 
 const MIN_LABEL_ZOOM = 11;
 const MAX_LABEL_LENGTH = 32;
@@ -38,15 +39,12 @@ const LABEL_LAYER = {
   paint: { 'text-color': colors.darkText, 'text-halo-color': colors.text, 'text-halo-width': 1.6 },
 };
 
-/** Labels have their own source, so that glyphs that fail to load cannot hide the dots. */
+/** Returns the groups `{ shapes, labels }`. */
 export function createWaypointGroups(waypoints) {
   const source = createGeoJsonSource(
     waypoints.map((waypoint) =>
       createPointFeature(waypoint, { waypointId: waypoint.id, name: shortenName(waypoint.name) }),
     ),
   );
-  return {
-    dots: { id: 'waypoints', source, layers: DOT_LAYERS },
-    labels: { id: 'waypoint-labels', source, layers: [LABEL_LAYER] },
-  };
+  return splitLabelLayers('waypoints', source, [...DOT_LAYERS, LABEL_LAYER]);
 }

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../ui/AppText.js';
+import { floatingCardStyle } from '../../ui/floatingCardStyle.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { colors, radii, shadows, sizes, spacing } from '../../ui/theme.js';
+import { colors, sizes, spacing } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { useConnectionSummary } from '../hooks/useConnectionSummary.js';
 import { useReading } from '../hooks/useReading.js';
@@ -74,7 +75,7 @@ export function GaugeStrip() {
 }
 
 const styles = StyleSheet.create({
-  strip: { borderRadius: radii.card, backgroundColor: colors.bar, ...shadows.floating },
+  strip: floatingCardStyle,
   content: { flex: 1, minHeight: sizes.mapButton, flexDirection: 'row', alignItems: 'center' },
   reading: { flex: 1, alignItems: 'center' },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.border },

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText.js';
+import { formatPercent } from '../../ui/formatPercent.js';
 import { formatTimestamp } from '../../ui/formatTime.js';
 import { formatSpeed, formatTemperature } from '../../ui/formatUnits.js';
 import { Icon } from '../../ui/Icon.js';
@@ -8,7 +9,7 @@ import { Stat, StatRow } from '../../ui/Stat.js';
 import { useUnits } from '../../ui/useUnits.js';
 import { getConditionIcon } from '../conditionIcons.js';
 import { listNextSunEvents } from '../forecast.js';
-import { formatDegrees, formatPercent, formatWindLabel } from '../formatWeather.js';
+import { formatDegrees, formatWindLabel } from '../formatWeather.js';
 import { formatZonedTime } from '../zonedTime.js';
 
 export function CurrentHeader({ forecast, hour, position, nowMs }) {

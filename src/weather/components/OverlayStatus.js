@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText.js';
+import { floatingCardStyle } from '../../ui/floatingCardStyle.js';
 import { IconLabel } from '../../ui/IconLabel.js';
 import { OfflineLine } from '../../ui/OfflineLine.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
-import { colors, radii, shadows, sizes, spacing } from '../../ui/theme.js';
+import { colors, sizes, spacing } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 
 function FailureLine({ data: { updatedAtMs, retryLoad }, subject }) {
@@ -64,9 +65,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.bar,
-    ...shadows.floating,
+    ...floatingCardStyle,
   },
   retry: { minHeight: sizes.touchTarget, marginVertical: -spacing.sm, justifyContent: 'center' },
 });

@@ -1,10 +1,11 @@
 import NativeSlider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText.js';
+import { floatingCardStyle } from '../../ui/floatingCardStyle.js';
 import { formatAge, formatClockTime } from '../../ui/formatTime.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
-import { colors, radii, shadows, sizes, spacing } from '../../ui/theme.js';
+import { colors, sizes, spacing } from '../../ui/theme.js';
 import { useRadar } from '../hooks/useRadar.js';
 import { useRadarPlayback } from '../hooks/useRadarPlayback.js';
 import { RadarLegend, RadarStatus } from './RadarStatus.js';
@@ -85,9 +86,7 @@ const styles = StyleSheet.create({
   bar: {
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.bar,
-    ...shadows.floating,
+    ...floatingCardStyle,
   },
   // The legend and the status overlap the controls' touch targets, which keeps the bar slim.
   legend: { position: 'absolute', left: 0, right: 0, bottom: spacing.xs },

@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { coversPosition, UNITED_STATES } from '../../map/catalog/coverage.js';
+import { isInsideRegion, UNITED_STATES } from '../../map/catalog/coverage.js';
 import { selectMapCenter } from '../../map/mapSlice.js';
 import { formatAge, formatTimestamp } from '../../ui/formatTime.js';
 import { spacing } from '../../ui/theme.js';
 import { useRadar } from '../hooks/useRadar.js';
-import { RADAR_COLORS } from '../layers/overlayGroups.js';
+import { RADAR_COLORS } from '../layers/radarGroup.js';
 import { ColorScale } from './ColorScale.js';
 import { OverlayStatus } from './OverlayStatus.js';
 
-const US_COVERAGE = { bounds: [-180, -90, 180, 90], region: UNITED_STATES };
-
-const selectIsAbroad = (state) => !coversPosition(US_COVERAGE, selectMapCenter(state));
+const selectIsAbroad = (state) => !isInsideRegion(UNITED_STATES, selectMapCenter(state));
 
 export function RadarLegend() {
   return (

@@ -3,7 +3,7 @@ import { spacing } from '../../ui/theme.js';
 import { useUnits } from '../../ui/useUnits.js';
 import { useCurrentRoad } from '../hooks/useCurrentRoad.js';
 import { useVisibleRoads } from '../hooks/useVisibleRoads.js';
-import { SPEED_BANDS } from '../layers/overlayGroups.js';
+import { SPEED_BANDS } from '../layers/roadGroups.js';
 import { ColorScale } from './ColorScale.js';
 import { OverlayStatus } from './OverlayStatus.js';
 import { RoadSign } from './RoadSign.js';

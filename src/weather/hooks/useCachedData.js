@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 import { useDebouncedCallback } from 'use-debounce';
-import { selectIsForeground, selectIsOnline } from '../../core/deviceSlice.js';
+import { selectIsOnline } from '../../core/deviceSlice.js';
+import { useIsScreenVisible } from '../../ui/useIsScreenVisible.js';
 import { getCombinedStatus } from '../dataStatus.js';
 
 const PAN_DEBOUNCE_MS = 1000;
@@ -16,9 +16,7 @@ const subscribeToNothing = () => () => {};
 
 /** Keeps `keys` fresh while the screen is visible. Keys that change in quick succession are skipped. */
 function useRefresh(resource, keys, isOnline) {
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
-  const joinedKeys = isFocused && isForeground ? keys.join(' ') : '';
+  const joinedKeys = useIsScreenVisible() ? keys.join(' ') : '';
   const requestRefresh = useDebouncedCallback(
     (requestedKeys, signal) => resource.refreshEntries(requestedKeys, signal),
     PAN_DEBOUNCE_MS,
@@ -48,8 +46,10 @@ export function useCachedEntries(resource, keys) {
   const isOnline = useSelector(selectIsOnline);
   const activeKeys = resource ? keys : [];
   useRefresh(resource, activeKeys, isOnline);
+  // `keys` is in request order, which changes with the camera; `entries` must not.
+  const sortedKeys = [...activeKeys].sort();
   const entries = useSyncExternalStore(resource?.subscribe ?? subscribeToNothing, () =>
-    collectEntries(...activeKeys.map((key) => resource.getEntry(key))),
+    collectEntries(...sortedKeys.map((key) => resource.getEntry(key))),
   );
   const updateTimesMs = entries.map(({ updatedAtMs }) => updatedAtMs).filter(Boolean);
 

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectIsForeground } from '../../core/deviceSlice.js';
+import { useDispatch } from 'react-redux';
+import { useIsScreenVisible } from '../../ui/useIsScreenVisible.js';
 import { resetRadarFrame, showRadarFrame } from '../radarSlice.js';
 
 const FRAME_DURATION_MS = 600;
@@ -10,10 +9,8 @@ const LAST_FRAME_DURATION_MS = 1500;
 /** Loops over `frames`. On unmount the map returns to the newest frame, as no time is shown then. */
 export function useRadarPlayback(frames, frameIndex) {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
   const [isPlaying, setIsPlaying] = useState(false);
-  const isRunning = isPlaying && isFocused && isForeground;
+  const isRunning = useIsScreenVisible() && isPlaying;
 
   // The newest frame is selected as null, so that it keeps following refreshes.
   const getSelection = (index) => (index === frames.length - 1 ? null : frames[index].timeMs);

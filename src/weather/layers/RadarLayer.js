@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { LayerGroup } from '../../map/layers/LayerGroup.js';
 import { useRadar } from '../hooks/useRadar.js';
 import { selectHasOpenedRadarHistory } from '../radarSlice.js';
-import { createRadarGroup } from './overlayGroups.js';
+import { createRadarGroup } from './radarGroup.js';
 
 function RadarFrame({ frame, opacity, isLive }) {
   const group = useMemo(

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { LayerGroup } from '../../map/layers/LayerGroup.js';
 import { useVisibleRoads } from '../hooks/useVisibleRoads.js';
-import { createRoadGroups, createRoadSource } from './overlayGroups.js';
+import { createRoadGroups, createRoadSource } from './roadGroups.js';
 
 export function SpeedLimitLayer({ opacity }) {
   const { roads } = useVisibleRoads();

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { LayerGroup } from '../../map/layers/LayerGroup.js';
 import { moveCamera, openSheet } from '../../map/mapSlice.js';
 import { useTideStations } from '../hooks/useTideStations.js';
-import { createStationGroups, createStationSource } from './overlayGroups.js';
+import { createStationGroups, createStationSource } from './stationGroups.js';
 
 export function TideStationLayer({ opacity }) {
   const dispatch = useDispatch();

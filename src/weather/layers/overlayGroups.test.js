@@ -1,12 +1,8 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { createPoints, ORIGIN } from '../../../test/helpers/fixtures.js';
-import {
-  createRadarGroup,
-  createRoadGroups,
-  createRoadSource,
-  createStationGroups,
-  createStationSource,
-} from './overlayGroups.js';
+import { createRadarGroup } from './radarGroup.js';
+import { createRoadGroups, createRoadSource } from './roadGroups.js';
+import { createStationGroups, createStationSource } from './stationGroups.js';
 
 const FRAME = { timeMs: 0, tileUrl: 'test://radar/{z}/{x}/{y}', maxZoom: 7 };
 const createRoad = (value, unit) => ({ points: createPoints(2), limit: { value, unit } });

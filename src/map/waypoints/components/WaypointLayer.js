@@ -21,7 +21,7 @@ export function WaypointLayer() {
   const hasGlyphs = Boolean(useRuntime().tileSources.glyphs.url);
   const waypoints = useSelector(selectWaypoints, shallowEqual);
   const openPosition = useSelector(selectOpenPosition);
-  const { dots, labels } = useMemo(() => createWaypointGroups(waypoints), [waypoints]);
+  const { shapes, labels } = useMemo(() => createWaypointGroups(waypoints), [waypoints]);
 
   const handlePress = useCallback(
     ({ waypointId }) => {
@@ -33,7 +33,7 @@ export function WaypointLayer() {
 
   return (
     <>
-      {waypoints.length > 0 && <LayerGroup group={dots} onPress={handlePress} />}
+      {waypoints.length > 0 && <LayerGroup group={shapes} onPress={handlePress} />}
       {waypoints.length > 0 && hasGlyphs && <LayerGroup group={labels} />}
       {openPosition && <PinMarker position={openPosition} color={colors.warning} />}
     </>
