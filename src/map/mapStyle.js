@@ -15,6 +15,7 @@ export const MAP_LEVELS = [
   'route',
   'track',
   'point',
+  'position',
 ];
 
 const getAnchorId = (level) => `level-${level}`;

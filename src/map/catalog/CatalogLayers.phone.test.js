@@ -127,9 +127,15 @@ test.each(BASE_MAPS)('$title and its overlays stay below routes and tracks', asy
   await dispatchActions(runtime, [setBaseMap(id), ...TILE_OVERLAYS.map(showOverlay)]);
 
   const topLayerIds = readStyle(runtime)
-    .layers.slice(-4)
+    .layers.slice(-5)
     .map((layer) => layer.id);
-  expect(topLayerIds).toEqual(['level-area', 'level-route', 'level-track', 'level-point']);
+  expect(topLayerIds).toEqual([
+    'level-area',
+    'level-route',
+    'level-track',
+    'level-point',
+    'level-position',
+  ]);
 });
 
 test('a preview map draws no overlay', async () => {

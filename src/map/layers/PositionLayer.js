@@ -1,20 +1,22 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 import { useSelector } from 'react-redux';
+import headingIcon from '../../../assets/layers/icon-heading.png';
 import { createGeoJsonSource, createPointFeature } from '../../geo/geoJson.js';
 import { getMetresPerPixel } from '../../geo/mercator.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { colors } from '../../ui/theme.js';
 import { useNow } from '../../ui/useNow.js';
 import { selectHeading, selectPosition } from '../location/locationSlice.js';
-import { selectLiveBearing } from '../mapSlice.js';
 import { LayerGroup } from './LayerGroup.js';
 
 const MAX_ZOOM = 22;
 const STALE_AGE_MS = 60_000;
 
-const ACCURACY_LAYERS = [
+const IMAGES = { heading: headingIcon };
+
+// The dot is not a marker, because a native marker takes every press within its bounds.
+const POSITION_LAYERS = [
   {
     id: 'accuracy',
     level: 'area',
@@ -33,55 +35,65 @@ const ACCURACY_LAYERS = [
       'circle-opacity': 0.16,
     },
   },
+  {
+    id: 'heading',
+    level: 'position',
+    type: 'symbol',
+    filter: ['has', 'heading'],
+    layout: {
+      'icon-image': 'heading',
+      'icon-size': 0.5,
+      'icon-rotate': ['get', 'heading'],
+      'icon-rotation-alignment': 'map',
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+    },
+  },
+  {
+    id: 'dot',
+    level: 'position',
+    type: 'circle',
+    paint: {
+      'circle-radius': 7,
+      'circle-color': ['get', 'color'],
+      'circle-stroke-color': colors.text,
+      'circle-stroke-width': 3,
+    },
+  },
 ];
 
-export function createAccuracyGroup(position) {
-  const radiusPx = position.accuracy / getMetresPerPixel(position.lat, MAX_ZOOM);
+function createPositionGroup(position, heading, isStale) {
+  const feature = createPointFeature(position, {
+    radiusPx: position.accuracy / getMetresPerPixel(position.lat, MAX_ZOOM),
+    color: isStale ? colors.completedLine : colors.primary,
+    ...(heading !== null && !isStale && { heading }),
+  });
   return {
     id: 'position',
-    source: createGeoJsonSource([createPointFeature(position, { radiusPx })]),
-    layers: ACCURACY_LAYERS,
+    source: createGeoJsonSource([feature]),
+    layers: POSITION_LAYERS,
+    images: IMAGES,
   };
-}
-
-function PositionDot({ timestampMs }) {
-  const heading = useSelector(selectHeading);
-  const mapBearing = useSelector(selectLiveBearing);
-  const isStale = useNow(10_000) - timestampMs > STALE_AGE_MS;
-  return (
-    <View aria-label="Your position" style={styles.marker}>
-      <View style={{ transform: [{ rotate: `${(heading ?? 0) - mapBearing}deg` }] }}>
-        <Svg width={80} height={80}>
-          {heading !== null && !isStale && (
-            <Path d="M40 40L24 5.5a38 38 0 0 1 32 0z" fill={colors.primary} fillOpacity={0.35} />
-          )}
-          <Circle
-            cx={40}
-            cy={40}
-            r={8.5}
-            fill={isStale ? colors.completedLine : colors.primary}
-            stroke={colors.text}
-            strokeWidth={3}
-          />
-        </Svg>
-      </View>
-    </View>
-  );
 }
 
 export function PositionLayer() {
   const { MapMarker } = useRuntime().platform;
   const position = useSelector(selectPosition);
-  const group = useMemo(() => position && createAccuracyGroup(position), [position]);
+  const heading = useSelector(selectHeading);
+  const isStale = useNow(10_000) - position?.t > STALE_AGE_MS;
+  const group = useMemo(
+    () => position && createPositionGroup(position, heading, isStale),
+    [position, heading, isStale],
+  );
   if (!position) return null;
   return (
     <>
       <LayerGroup group={group} />
       <MapMarker position={position}>
-        <PositionDot timestampMs={position.t} />
+        <View accessible aria-label="Your position" style={styles.label} />
       </MapMarker>
     </>
   );
 }
 
-const styles = StyleSheet.create({ marker: { width: 80, height: 80, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ label: { width: 1, height: 1 } });
