@@ -32,7 +32,11 @@ function useRuntimeStatus(runtime) {
   const [status, setStatus] = useState('starting');
   useEffect(() => {
     runtime.ready.then(
-      () => setStatus('ready'),
+      () => {
+        setStatus('ready');
+        // Android can start a new activity, with its own link, while the runtime keeps running.
+        runtime.openInitialLink().catch(console.error);
+      },
       (error) => {
         console.error('runtime.ready rejected', error);
         setStatus('failed');

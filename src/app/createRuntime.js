@@ -17,13 +17,10 @@ function observeDevice({ platform: { appState, network }, store }) {
 }
 
 /** Routes `headland://<name>/<argument>` to the feature that registered `name`. */
-async function observeLinks(runtime, linkHandlers) {
-  function handleUrl(url) {
-    const [, name, argument] = /^headland:\/\/([\w-]+)(?:\/([\w-]+))?/.exec(url ?? '') ?? [];
-    if (Object.hasOwn(linkHandlers, name)) linkHandlers[name](runtime, argument);
-  }
-  runtime.platform.links.subscribe(handleUrl);
-  handleUrl(await runtime.platform.links.getInitialUrl());
+function openLink(runtime, url) {
+  const linkHandlers = mergeObjects(runtime.features, 'links');
+  const [, name, argument] = /^headland:\/\/([\w-]+)(?:\/([\w-]+))?/.exec(url ?? '') ?? [];
+  if (Object.hasOwn(linkHandlers, name)) linkHandlers[name](runtime, argument);
 }
 
 /**
@@ -48,6 +45,7 @@ export function createRuntime({ features = FEATURES, ...dependencies }) {
     mapPanels: collectLists(features, 'mapPanels'),
     navigator: createNavigator(screens),
     flushState: persistence.flushState,
+    openInitialLink: async () => openLink(runtime, await runtime.platform.links.getInitialUrl()),
   };
   const controllers = features.flatMap((feature) => {
     const controllersByName = feature.createControllers?.(runtime) ?? {};
@@ -60,7 +58,7 @@ export function createRuntime({ features = FEATURES, ...dependencies }) {
     for (const controller of controllers) await controller.start?.();
     // Fixes that arrive earlier wait for `ready`, so every consumer receives them.
     await runtime.location.activate();
-    observeLinks(runtime, mergeObjects(features, 'links')).catch(console.error);
+    runtime.platform.links.subscribe((url) => openLink(runtime, url));
   }
 
   runtime.ready = startRuntime();
