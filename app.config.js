@@ -35,6 +35,8 @@ module.exports = {
     './plugins/withoutUnusedCapabilities.js',
     './plugins/withOfflineBackupExclusion.js',
     '@maplibre/maplibre-react-native',
+    // An app built with Xcode 27 does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-image',
     // The app is in English, so a phone in a right-to-left language must not mirror it.
@@ -50,7 +52,8 @@ module.exports = {
           'Headland shows where you are on the map and records your tracks.',
         locationAlwaysAndWhenInUsePermission: LOCATION_ALWAYS_TEXT,
         locationAlwaysPermission: LOCATION_ALWAYS_TEXT,
-        motionUsagePermission: false,
+        // App Store Connect requires this text, because expo-location links Core Motion.
+        motionUsagePermission: 'Headland does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: './assets/notification-icon.png',

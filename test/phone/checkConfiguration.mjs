@@ -24,6 +24,7 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationAlwaysUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -43,6 +44,7 @@ function checkIos({ infoPlist, entitlements }, config) {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
   assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
+  assert.ok(infoPlist.UIApplicationSceneManifest, 'Info.plist must declare a scene manifest');
   assert.ok(
     infoPlist.CFBundleURLTypes.some(({ CFBundleURLSchemes }) =>
       CFBundleURLSchemes.includes('headland'),
