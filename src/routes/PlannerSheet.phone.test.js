@@ -29,6 +29,18 @@ test('offline, the planner starts on Straight, says so, and shows climb as unkno
   expect(screen.getByLabelText('Total climb: —')).toBeTruthy();
 });
 
+test('elevation that failed to load while online loads on Retry', async () => {
+  const { terrain } = await openPlanner({ services: { routing: null } });
+  terrain.readElevations = terrain.readSlopes = async (positions) => positions.map(() => null);
+  await pressMap(0);
+  await pressMap(1200);
+
+  terrain.readElevations = async (positions) => positions.map(() => 500);
+  await pressButton('Retry loading elevation');
+
+  expect(await screen.findByLabelText('Total climb: 0 m')).toBeTruthy();
+});
+
 test('a selected stop moves to the next tap, and Undo puts it back', async () => {
   await openPlanner({ isOnline: false });
   await pressMap(0);

@@ -2,16 +2,12 @@ import { MapSheet } from '../map/components/MapSheet.js';
 import { AppText } from '../ui/AppText.js';
 import { SLIDER_SHEET_PROPS } from '../ui/Slider.js';
 import { useNow } from '../ui/useNow.js';
+import { ForecastCredit } from './components/ForecastCredit.js';
 import { ForecastSection } from './components/ForecastSection.js';
 import { TideSection } from './components/TideSection.js';
 import { listActiveAlerts } from './forecast.js';
 import { useCenterWeather } from './hooks/useCenterWeather.js';
 import { MINUTE_MS } from './zonedTime.js';
-
-const CREDITS_BY_PROVIDER = {
-  nws: 'Forecast by the National Weather Service.',
-  openMeteo: 'Weather data by Open-Meteo.com.',
-};
 
 // Twice the refresh interval of alerts.
 const MAX_ALERT_CHECK_AGE_MS = 10 * MINUTE_MS;
@@ -27,15 +23,13 @@ function describeAlertCheck({ status, value, updatedAtMs }, nowMs) {
 export function WeatherSheet({ onClose }) {
   const weather = useCenterWeather();
   const nowMs = useNow(60_000);
-  const footnotes = [
-    describeAlertCheck(weather.alerts, nowMs),
-    CREDITS_BY_PROVIDER[weather.forecast.value?.provider],
-  ];
+  const alertNote = describeAlertCheck(weather.alerts, nowMs);
   return (
     <MapSheet {...SLIDER_SHEET_PROPS} maxHeightRatio={0.72} onClose={onClose}>
       <ForecastSection {...weather} nowMs={nowMs} />
       <TideSection />
-      <AppText variant="caption">{footnotes.filter(Boolean).join(' ')}</AppText>
+      {alertNote && <AppText variant="caption">{alertNote}</AppText>}
+      {weather.forecast.value && <ForecastCredit forecast={weather.forecast.value} />}
     </MapSheet>
   );
 }

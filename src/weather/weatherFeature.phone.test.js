@@ -85,6 +85,18 @@ describe('the sheet', () => {
     expect(screen.getByText(/^Checking for weather alerts/)).toBeOnTheScreen();
   });
 
+  test('links to Open-Meteo beside its forecast', async () => {
+    const { platform } = await renderSheet({ center: DENVER });
+
+    const link = await screen.findByRole('link', { name: 'Weather data by Open-Meteo.com' });
+    await act(async () => fireEvent.press(link));
+
+    expect(platform.effects).toContainEqual({
+      type: 'openUrl',
+      value: 'https://open-meteo.example',
+    });
+  });
+
   test('says that an inland place has no tide station', async () => {
     await renderSheet({ center: DENVER });
 

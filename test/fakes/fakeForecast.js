@@ -38,6 +38,7 @@ export function createFakeForecast(places, position, nowMs) {
   const towns = places.filter(({ kind }) => kind === 'town');
   return {
     provider: isOnIsland ? 'nws' : 'openMeteo',
+    creditUrl: isOnIsland ? undefined : 'https://open-meteo.example',
     placeName: isOnIsland ? findNearest(towns, position).item.name : null,
     timeZone: getTimeZone(position),
     hours: Array.from({ length: FORECAST_HOUR_COUNT }, (_, index) =>

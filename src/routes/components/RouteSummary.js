@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectIsOnline } from '../../core/deviceSlice.js';
+import { Button } from '../../ui/Button.js';
 import { ElevationProfile } from '../../ui/ElevationProfile.js';
 import { formatDuration } from '../../ui/formatTime.js';
 import { formatDistance, formatElevation } from '../../ui/formatUnits.js';
 import { IconLabel } from '../../ui/IconLabel.js';
+import { layoutStyles, Row } from '../../ui/Row.js';
+import { useRuntime } from '../../ui/runtimeContext.js';
 import { Skeleton } from '../../ui/Skeleton.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { colors, spacing } from '../../ui/theme.js';
@@ -17,6 +21,29 @@ const MIN_TALL_FRAME_HEIGHT = 740;
 // The profile's label row and the slope summary, which the skeleton stands in for too.
 const PROFILE_SURROUND_HEIGHT = 54;
 
+function MissingElevation() {
+  const { planner } = useRuntime();
+  const isOnline = useSelector(selectIsOnline);
+  return (
+    <Row>
+      <IconLabel
+        icon="chart-areaspline-variant"
+        label="Elevation is unknown: terrain data is missing here"
+        style={layoutStyles.fill}
+      />
+      {isOnline && (
+        <Button
+          variant="link"
+          isCompact
+          label="Retry"
+          aria-label="Retry loading elevation"
+          onPress={planner.retryFailedLegs}
+        />
+      )}
+    </Row>
+  );
+}
+
 function TerrainSummary({ summary: { points, gainM, slopeStretches, isPending } }) {
   const dispatch = useDispatch();
   const profileHeight = useSafeAreaFrame().height >= MIN_TALL_FRAME_HEIGHT ? 68 : 36;
@@ -25,10 +52,7 @@ function TerrainSummary({ summary: { points, gainM, slopeStretches, isPending } 
   return (
     <View style={styles.terrain}>
       {gainM === null ? (
-        <IconLabel
-          icon="chart-areaspline-variant"
-          label="Elevation is unknown: terrain data is missing here"
-        />
+        <MissingElevation />
       ) : (
         <ElevationProfile
           points={points}

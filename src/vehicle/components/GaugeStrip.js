@@ -18,8 +18,9 @@ const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 function StripReading({ readingKey, hasDivider }) {
   const { value, figure, unit, description } = useReading(readingKey);
   const isLive = value !== null;
-  // The label of rpm is its unit.
-  const showsUnit = isLive && readingKey !== 'rpm';
+  // Four columns leave no room for a unit beside "4,200" or "104", so it is the label there.
+  const label = readingKey === 'speedKmh' ? unit : READINGS[readingKey].label;
+  const showsUnit = isLive && !['rpm', 'speedKmh'].includes(readingKey);
   return (
     <View aria-label={description} style={[styles.reading, hasDivider && styles.divider]}>
       <AppText variant="smallStat" color={isLive ? colors.text : colors.mutedText} {...TEXT_PROPS}>
@@ -27,7 +28,7 @@ function StripReading({ readingKey, hasDivider }) {
         {showsUnit && <AppText variant="caption" {...TEXT_PROPS}>{` ${unit}`}</AppText>}
       </AppText>
       <AppText variant="caption" style={styles.label} {...TEXT_PROPS}>
-        {READINGS[readingKey].label}
+        {label}
       </AppText>
     </View>
   );

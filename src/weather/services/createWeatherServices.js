@@ -15,10 +15,12 @@ function createWeatherService({ nws, openMeteo }) {
 
 /** Returns the real services. A service whose address is not configured is null. */
 export function createWeatherServices({ serviceUrls, requestHttp }) {
-  const createAdapter = (createClient, baseUrl) =>
-    baseUrl ? createClient({ baseUrl, requestHttp }) : null;
+  const createAdapter = (createClient, baseUrl, options) =>
+    baseUrl ? createClient({ baseUrl, requestHttp, ...options }) : null;
   const nws = createAdapter(createNwsClient, serviceUrls.nws);
-  const openMeteo = createAdapter(createOpenMeteoClient, serviceUrls.openMeteo);
+  const openMeteo = createAdapter(createOpenMeteoClient, serviceUrls.openMeteo, {
+    creditUrl: serviceUrls.openMeteoCredit,
+  });
   return {
     weather: nws || openMeteo ? createWeatherService({ nws, openMeteo }) : null,
     tides: createAdapter(createNoaaTideService, serviceUrls.tides),

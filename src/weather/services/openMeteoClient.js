@@ -54,7 +54,8 @@ function readHours({ hourly, hourly_units: units, utc_offset_seconds: utcOffsetS
   });
 }
 
-export function createOpenMeteoClient({ baseUrl, requestHttp }) {
+/** The data's licence requires a link to `creditUrl` beside it. */
+export function createOpenMeteoClient({ baseUrl, creditUrl, requestHttp }) {
   return {
     async getForecast(position) {
       const { body } = await requestHttp(
@@ -65,6 +66,7 @@ export function createOpenMeteoClient({ baseUrl, requestHttp }) {
       if (body.error) throw createEmbeddedError('Open-Meteo', body.reason);
       return {
         provider: 'openMeteo',
+        creditUrl,
         placeName: null,
         timeZone: getTimeZone(position),
         hours: readHours(body),
