@@ -37,7 +37,7 @@ export const deleteAccount = onCall({ timeoutSeconds: 540 }, async (request) => 
   const { uid: userId, token } = request.auth;
   if (!(Date.now() / 1000 - token.auth_time <= MAX_SIGN_IN_AGE_S)) {
     const message = `auth_time must be within the last ${MAX_SIGN_IN_AGE_S} s`;
-    throw createRefusal('failed-precondition', 'sign-in-too-old', message);
+    throw createRefusal('failed-precondition', 'signInTooOld', message);
   }
   // The marker comes first: from here on the rules refuse every write of this user.
   const markerRef = firestore.doc(`deletedUsers/${userId}`);

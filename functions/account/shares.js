@@ -18,7 +18,7 @@ export const getShareRef = (shareId) => firestore.doc(`shares/${shareId}`);
 export async function readOwnedRecord(transaction, userId, { kind, recordId }) {
   const snapshot = await transaction.get(firestore.doc(`${kind}s/${recordId}`));
   if (snapshot.get('ownerId') !== userId || snapshot.get('isDeleted')) {
-    throw createRefusal('not-found', 'record-not-found', `recordId ${recordId} is not available`);
+    throw createRefusal('not-found', 'recordNotFound', `recordId ${recordId} is not available`);
   }
   return snapshot;
 }

@@ -2,7 +2,7 @@
 import { string } from 'yup';
 
 export const MAX_MEMBER_COUNT = 12;
-export const MAX_CIRCLE_NAME_LENGTH = 40;
+const MAX_CIRCLE_NAME_LENGTH = 40;
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_LIFETIME_HOURS = 48;
 

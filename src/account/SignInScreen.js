@@ -16,7 +16,8 @@ const FORMS_BY_MODE = {
 export function SignInScreen({ navigation }) {
   const { firebase } = useRuntime();
   const isSignedIn = useSelector(selectUser) !== null;
-  const [step, setStep] = useState({ mode: 'signIn', email: '' });
+  const [mode, setMode] = useState('signIn');
+  const [draft, setDraft] = useState({ displayName: '', email: '' });
 
   useEffect(() => {
     if (isSignedIn) navigation.goBack();
@@ -33,8 +34,11 @@ export function SignInScreen({ navigation }) {
       </Screen>
     );
   }
-  const Form = FORMS_BY_MODE[step.mode];
-  return (
-    <Form initialEmail={step.email} onChangeMode={(mode, email) => setStep({ mode, email })} />
-  );
+  function changeMode(nextMode, { displayName = draft.displayName, email }) {
+    setDraft({ displayName, email });
+    setMode(nextMode);
+  }
+
+  const Form = FORMS_BY_MODE[mode];
+  return <Form draft={draft} onChangeMode={changeMode} />;
 }

@@ -89,3 +89,17 @@ test('disables sign-out and deletion during a recording', async () => {
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
 });
+
+test('asks before sign-in drops a typed address', async () => {
+  const runtime = await renderFirstLaunch();
+  runtime.firebase = {};
+  await pressButton('Sign in with email');
+  fireEvent.changeText(await screen.findByLabelText('Email'), OWNER.email);
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(OWNER.email);
+
+  await signIn(runtime);
+  expect(listRouteNames(runtime)).toEqual(['Tabs']);
+});

@@ -16,6 +16,8 @@ export const accountSlice = createSlice({
     isGuestOfferOpen: false,
     // True once deletion of `user` was requested; the response can be lost.
     isDeletionRequested: false,
+    // A deleted account whose data on this device is not completely erased yet.
+    unerasedUserId: null,
   },
   reducers: {
     setUser(state, { payload }) {
@@ -39,22 +41,27 @@ export const accountSlice = createSlice({
     setIsDeletionRequested(state, { payload }) {
       state.isDeletionRequested = payload;
     },
+    setUnerasedUserId(state, { payload }) {
+      state.unerasedUserId = payload;
+    },
   },
   selectors: {
     selectUser: (state) => state.user,
+    selectUserId: (state) => state.user?.uid ?? null,
     selectOwnerId: (state) => state.user?.uid ?? GUEST_OWNER_ID,
     /** Returns the uid while Firebase requests carry that user's token, otherwise null. */
     selectSessionUserId: (state) => (state.isSessionReady ? state.user.uid : null),
     selectHasEntered: (state) => state.hasEntered,
     selectIsGuestOfferOpen: (state) => state.isGuestOfferOpen,
     selectIsDeletionRequested: (state) => state.isDeletionRequested,
+    selectUnerasedUserId: (state) => state.unerasedUserId,
   },
 });
 
 export const PERSISTED_ACCOUNT_STATE = {
   slice: accountSlice,
   formatVersion: 1,
-  fields: ['user', 'hasEntered', 'isGuestOfferOpen', 'isDeletionRequested'],
+  fields: ['user', 'hasEntered', 'isGuestOfferOpen', 'isDeletionRequested', 'unerasedUserId'],
 };
 
 export const {
@@ -63,18 +70,24 @@ export const {
   enterAsGuest,
   setIsGuestOfferOpen,
   setIsDeletionRequested,
+  setUnerasedUserId,
 } = accountSlice.actions;
 export const {
   selectUser,
+  selectUserId,
   selectOwnerId,
   selectSessionUserId,
   selectHasEntered,
   selectIsGuestOfferOpen,
   selectIsDeletionRequested,
+  selectUnerasedUserId,
 } = accountSlice.selectors;
 
-const selectLiveUserId = (state) =>
-  selectIsOnline(state) && selectIsForeground(state) ? selectSessionUserId(state) : null;
+/** Returns the uid while a request can be made for that user, otherwise null. */
+export const selectOnlineUserId = (state) =>
+  selectIsOnline(state) ? selectSessionUserId(state) : null;
+
+const selectLiveUserId = (state) => (selectIsForeground(state) ? selectOnlineUserId(state) : null);
 
 /**
  * Keeps a subscription open while a user is signed in, online and in the foreground.

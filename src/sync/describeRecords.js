@@ -1,3 +1,4 @@
+import { formatList } from '../ui/formatList.js';
 import { formatCount } from '../ui/formatUnits.js';
 import { RECORD_KINDS } from './recordMerge.js';
 
@@ -7,5 +8,5 @@ export function describeRecords(records) {
   const phrases = [...RECORD_KINDS, 'deletion']
     .filter((noun) => nouns.includes(noun))
     .map((noun) => formatCount(nouns.filter((other) => other === noun).length, noun));
-  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
+  return formatList(phrases);
 }

@@ -1,15 +1,6 @@
 import { expect, test } from '../browser/fixtures.js';
+import { recordFor, saveRecording } from '../browser/recording.js';
 import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
-
-async function recordTrack(phone, name, durationS) {
-  await phone.pressButton('Record');
-  await expect(phone.getText('Recording')).toBeVisible();
-  await phone.skipSeconds(durationS);
-  await phone.pressButton('Stop');
-  await phone.getLabel('Name').fill(name);
-  await phone.pressButton('Save');
-  await expect(phone.page.getByRole('heading', { name })).toBeVisible();
-}
 
 test('check 10: a track saved offline is pending, and synced after reconnecting', async ({
   launchPhone,
@@ -18,7 +9,8 @@ test('check 10: a track saved offline is pending, and synced after reconnecting'
   const phone = await launchPhone({ email });
   await phone.setControls({ isOffline: true });
 
-  await recordTrack(phone, 'Ridge', 180);
+  await recordFor(phone, 180);
+  await saveRecording(phone, 'Ridge');
   await expect(phone.getText('Pending')).toBeVisible();
   await phone.restartProcess();
   await phone.openTab('Tracks');
@@ -35,7 +27,8 @@ test("a guest's track joins the account, and its link opens for another guest", 
 }) => {
   const { email } = await createAccount();
   const owner = await launchPhone();
-  await recordTrack(owner, 'Ridge', 600);
+  await recordFor(owner, 600);
+  await saveRecording(owner, 'Ridge');
   await owner.signIn(email);
   await owner.pressButton('Add to my account');
   await expect(owner.getText('Synced')).toBeVisible();

@@ -112,7 +112,7 @@ test('refuses a sign-in that is older than five minutes', async () => {
   const token = { auth_time: Date.now() / 1000 - 301 };
 
   await expect(deleteAccount.run({ auth: { uid, token } })).rejects.toMatchObject({
-    details: { reason: 'sign-in-too-old' },
+    details: { reason: 'signInTooOld' },
   });
 
   expect(await listOwnedPaths(uid)).toEqual([`users/${uid}`]);

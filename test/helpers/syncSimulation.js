@@ -1,4 +1,4 @@
-import { ConnectionError } from '../../src/sync/services/ConnectionError.js';
+import { ConnectionError } from '../../src/core/ConnectionError.js';
 import { selectPendingRecords } from '../../src/tracks/librarySlice.js';
 import { createFakeClock } from '../fakes/fakePlatform.js';
 import { createMemoryBackend } from '../fakes/fakeStorage.js';

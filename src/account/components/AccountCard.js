@@ -12,13 +12,9 @@ import { ListRow } from '../../ui/ListRow.js';
 import { Logo } from '../../ui/Logo.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { ModalSheet } from '../../ui/Sheet.js';
-import { FieldError } from '../../ui/TextField.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { profileSchema } from '../accountSchemas.js';
 import { selectUser, setIsGuestOfferOpen } from '../accountSlice.js';
-import { useAccountForm } from '../useAccountForm.js';
-import { DisplayNameField } from './DisplayNameField.js';
+import { ProfileSheet } from './ProfileSheet.js';
 
 function GuestCard() {
   const { navigator } = useRuntime();
@@ -38,35 +34,11 @@ function GuestCard() {
   );
 }
 
-function ProfileForm({ user, onSaved }) {
-  const { profile } = useRuntime();
-  const form = useAccountForm({
-    schema: profileSchema,
-    initialValues: { displayName: user.displayName },
-    describeError: () => 'Your name could not be saved. Check your connection and try again.',
-    async onSubmit({ displayName }) {
-      await profile.changeDisplayName(displayName);
-      onSaved();
-    },
-  });
-  return (
-    <>
-      <DisplayNameField
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
-        {...form.getFieldProps('displayName')}
-      />
-      <FieldError error={form.failureMessage} />
-      <Button label="Save" isLoading={form.isSubmitting} onPress={form.submitForm} />
-    </>
-  );
-}
-
 function UserCard({ user }) {
   const dispatch = useDispatch();
   const guestRecords = useSelector(selectGuestRecords);
   const [isEditing, setIsEditing] = useState(false);
-  const stopEditing = () => setIsEditing(false);
+
   return (
     <>
       <ListCard>
@@ -87,11 +59,7 @@ function UserCard({ user }) {
           />
         )}
       </ListCard>
-      {isEditing && (
-        <ModalSheet title="Profile" onClose={stopEditing}>
-          <ProfileForm user={user} onSaved={stopEditing} />
-        </ModalSheet>
-      )}
+      {isEditing && <ProfileSheet user={user} onClose={() => setIsEditing(false)} />}
     </>
   );
 }

@@ -7,15 +7,15 @@ import { useRuntime } from '../../ui/runtimeContext.js';
 import { ModalSheet } from '../../ui/Sheet.js';
 import { FieldError } from '../../ui/TextField.js';
 import { colors } from '../../ui/theme.js';
+import { useRequestForm } from '../../ui/useRequestForm.js';
 import { deleteAccountSchema } from '../accountSchemas.js';
 import { describeDeletionError } from '../describeAuthError.js';
-import { useAccountForm } from '../useAccountForm.js';
 import { PasswordField } from './PasswordField.js';
 
 function DeleteAccountForm() {
   const { account } = useRuntime();
   const isOnline = useSelector(selectIsOnline);
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: deleteAccountSchema,
     initialValues: { password: '' },
     describeError: describeDeletionError,

@@ -1,26 +1,32 @@
 import { sendPasswordResetEmail, signInWithEmailAndPassword } from 'firebase/auth';
 import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../ui/AppText.js';
 import { Banner } from '../../ui/Banner.js';
 import { Button } from '../../ui/Button.js';
+import { DiscardGuard } from '../../ui/DiscardGuard.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { Screen } from '../../ui/Screen.js';
 import { TextField } from '../../ui/TextField.js';
 import { colors } from '../../ui/theme.js';
+import { useRequestForm } from '../../ui/useRequestForm.js';
 import {
   createAccountSchema,
   MIN_PASSWORD_LENGTH,
   resetPasswordSchema,
   signInSchema,
 } from '../accountSchemas.js';
-import { useAccountForm } from '../useAccountForm.js';
+import { selectUser } from '../accountSlice.js';
+import { describeAuthError } from '../describeAuthError.js';
 import { DisplayNameField } from './DisplayNameField.js';
 import { LandscapeBanner } from './LandscapeBanner.js';
 import { PasswordField } from './PasswordField.js';
 
-// Each form reports `onChangeMode(mode, email)`, so the typed address carries over.
+// Each form reports `onChangeMode(mode, values)`, so the typed address and name carry over.
 
 function FormScreen({ title, introduction, submitLabel, form, status, children }) {
+  const isSignedIn = useSelector(selectUser) !== null;
+  const hasUnsentInput = !isSignedIn && !status && Object.values(form.values).some(Boolean);
   // The footer stays above the keyboard, and with it the outcome of a submission.
   const footer = (
     <>
@@ -33,6 +39,7 @@ function FormScreen({ title, introduction, submitLabel, form, status, children }
       <LandscapeBanner />
       <AppText color={colors.mutedText}>{introduction}</AppText>
       {children}
+      <DiscardGuard isActive={hasUnsentInput} title="Leave without signing in?" />
     </Screen>
   );
 }
@@ -52,12 +59,13 @@ function EmailField(props) {
   );
 }
 
-export function SignInForm({ initialEmail, onChangeMode }) {
+export function SignInForm({ draft, onChangeMode }) {
   const { firebase } = useRuntime();
   const passwordRef = useRef(null);
-  const form = useAccountForm({
+  const form = useRequestForm({
+    describeError: describeAuthError,
     schema: signInSchema,
-    initialValues: { email: initialEmail, password: '' },
+    initialValues: { email: draft.email, password: '' },
     onSubmit: ({ email, password }) => signInWithEmailAndPassword(firebase.auth, email, password),
   });
   return (
@@ -80,25 +88,26 @@ export function SignInForm({ initialEmail, onChangeMode }) {
         variant="link"
         isCompact
         label="Forgot your password?"
-        onPress={() => onChangeMode('resetPassword', form.values.email)}
+        onPress={() => onChangeMode('resetPassword', form.values)}
       />
       <Button
         variant="secondary"
         icon="account-plus-outline"
         label="Create an account"
-        onPress={() => onChangeMode('createAccount', form.values.email)}
+        onPress={() => onChangeMode('createAccount', form.values)}
       />
     </FormScreen>
   );
 }
 
-export function CreateAccountForm({ initialEmail, onChangeMode }) {
+export function CreateAccountForm({ draft, onChangeMode }) {
   const { account } = useRuntime();
   const emailRef = useRef(null);
   const passwordRef = useRef(null);
-  const form = useAccountForm({
+  const form = useRequestForm({
+    describeError: describeAuthError,
     schema: createAccountSchema,
-    initialValues: { displayName: '', email: initialEmail, password: '' },
+    initialValues: { displayName: draft.displayName, email: draft.email, password: '' },
     onSubmit: account.createAccount,
   });
   return (
@@ -129,18 +138,19 @@ export function CreateAccountForm({ initialEmail, onChangeMode }) {
         variant="link"
         isCompact
         label="I already have an account"
-        onPress={() => onChangeMode('signIn', form.values.email)}
+        onPress={() => onChangeMode('signIn', form.values)}
       />
     </FormScreen>
   );
 }
 
-export function ResetPasswordForm({ initialEmail, onChangeMode }) {
+export function ResetPasswordForm({ draft, onChangeMode }) {
   const { firebase } = useRuntime();
   const [recipient, setRecipient] = useState(null);
-  const form = useAccountForm({
+  const form = useRequestForm({
+    describeError: describeAuthError,
     schema: resetPasswordSchema,
-    initialValues: { email: initialEmail },
+    initialValues: { email: draft.email },
     async onSubmit({ email }) {
       try {
         await sendPasswordResetEmail(firebase.auth, email);
@@ -176,7 +186,7 @@ export function ResetPasswordForm({ initialEmail, onChangeMode }) {
         variant="link"
         isCompact
         label="Back to sign in"
-        onPress={() => onChangeMode('signIn', form.values.email)}
+        onPress={() => onChangeMode('signIn', form.values)}
       />
     </FormScreen>
   );

@@ -9,7 +9,7 @@ import {
 import { doc, onSnapshot } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import { callFunction } from '../../core/firebase.js';
-import { showErrorNotice, showNotice } from '../../core/noticeSlice.js';
+import { showErrorNotice } from '../../core/noticeSlice.js';
 import { selectHasRecording } from '../../recording/recordingSlice.js';
 import { MAX_DISPLAY_NAME_LENGTH } from '../accountSchemas.js';
 import {
@@ -19,6 +19,7 @@ import {
   setIsDeletionRequested,
   setUser,
 } from '../accountSlice.js';
+import { createDeviceEraser } from './deviceEraser.js';
 
 const SIGN_OUT_HANDLER_TIMEOUT_MS = 6000;
 
@@ -43,7 +44,7 @@ function subscribeToDeletionMarker(firestore, userId, onMarker) {
 export function createAccountController(runtime) {
   const { firebase, store } = runtime;
   const signOutHandlers = [];
-  const deletionHandlers = [];
+  const eraser = createDeviceEraser(store);
   // The SDK reports a new user before it has a display name.
   let newDisplayName = null;
   let isSigningOut = false;
@@ -56,18 +57,12 @@ export function createAccountController(runtime) {
     return { uid, email, displayName: displayName ?? newDisplayName ?? defaultName };
   }
 
-  async function eraseDeviceData(userId) {
-    await runtime.ready;
-    await Promise.all(deletionHandlers.map((handler) => handler(userId)));
-    store.dispatch(showNotice('Your account was deleted'));
-  }
-
   function handleAuthState(authUser) {
     const previousUser = selectUser(store.getState());
     const isDeletionRequested = selectIsDeletionRequested(store.getState());
     store.dispatch(setUser(authUser && describeUser(authUser)));
     if (authUser || !previousUser || isSigningOut) return;
-    if (isDeletionRequested) eraseDeviceData(previousUser.uid).catch(console.error);
+    if (isDeletionRequested) eraser.eraseUserData(previousUser.uid).catch(console.error);
     else store.dispatch(showErrorNotice('You were signed out. Sign in again to see your tracks.'));
   }
 
@@ -84,7 +79,7 @@ export function createAccountController(runtime) {
   async function completeDeletion(userId) {
     if (isSigningOut || selectUser(store.getState())?.uid !== userId) return;
     await endSession();
-    await eraseDeviceData(userId);
+    await eraser.eraseUserData(userId);
   }
 
   function handleDeletionMarker(userId, marker) {
@@ -104,6 +99,13 @@ export function createAccountController(runtime) {
     }
   }
 
+  /** Waits for the other controllers, which erase the previous user's state when the user changes. */
+  async function observeSession() {
+    await runtime.ready;
+    onAuthStateChanged(firebase.auth, handleAuthState);
+    await eraser.resumeErasure();
+  }
+
   function assertNoRecording() {
     if (selectHasRecording(store.getState())) throw new Error('recording.status must be "none"');
   }
@@ -111,7 +113,7 @@ export function createAccountController(runtime) {
   return {
     start() {
       if (!firebase) return;
-      onAuthStateChanged(firebase.auth, handleAuthState);
+      observeSession().catch(console.error);
       observeLiveSession(store, (userId) =>
         subscribeToDeletionMarker(firebase.firestore, userId, handleDeletionMarker),
       );
@@ -123,9 +125,7 @@ export function createAccountController(runtime) {
     },
 
     /** `handler(userId)` erases a deleted account's data on this device, after sign-out. */
-    addDeletionHandler(handler) {
-      deletionHandlers.push(handler);
-    },
+    addDeletionHandler: eraser.addHandler,
 
     async createAccount({ displayName, email, password }) {
       newDisplayName = displayName;

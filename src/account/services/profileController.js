@@ -1,5 +1,6 @@
 import { updateProfile } from 'firebase/auth';
-import { doc, onSnapshot, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { doc, onSnapshot, serverTimestamp } from 'firebase/firestore';
+import { commitTransaction } from '../../core/firestoreRequests.js';
 import { observeStore } from '../../core/observeStore.js';
 import { selectUnits } from '../../core/settingsSlice.js';
 import {
@@ -9,19 +10,23 @@ import {
   setDisplayName,
 } from '../accountSlice.js';
 
+const WRITE_TIMEOUT_MS = 20_000;
+
 /** Creates `users/{uid}` when it is missing, and keeps the display name equal on every device. */
 export function createProfileController({ firebase, store }) {
   const getProfileRef = (userId) => doc(firebase.firestore, 'users', userId);
 
-  /** Uses a transaction, which fails offline instead of staying queued. */
   function writeProfile(changes) {
     const { uid, displayName } = selectUser(store.getState());
     const units = selectUnits(store.getState());
-    return runTransaction(firebase.firestore, async (transaction) => {
+
+    async function mergeChanges(transaction) {
       const snapshot = await transaction.get(getProfileRef(uid));
       const profile = snapshot.data() ?? { displayName, units, createdAt: serverTimestamp() };
       transaction.set(snapshot.ref, { ...profile, ...changes });
-    });
+    }
+
+    return commitTransaction(firebase.firestore, mergeChanges, WRITE_TIMEOUT_MS);
   }
 
   function writeProfileInBackground(changes) {
@@ -54,7 +59,8 @@ export function createProfileController({ firebase, store }) {
       const user = firebase.auth.currentUser;
       await writeProfile({ displayName });
       store.dispatch(setDisplayName({ uid: user.uid, displayName }));
-      await updateProfile(user, { displayName });
+      // The name is saved; this copy only shows on a new device until the profile has loaded.
+      await updateProfile(user, { displayName }).catch(console.warn);
     },
   };
 }

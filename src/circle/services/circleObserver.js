@@ -1,4 +1,4 @@
-import { selectSessionUserId, selectUser } from '../../account/accountSlice.js';
+import { selectSessionUserId, selectUserId } from '../../account/accountSlice.js';
 import { showNotice } from '../../core/noticeSlice.js';
 import { observeStore } from '../../core/observeStore.js';
 import {
@@ -10,8 +10,6 @@ import {
 } from '../circleSlice.js';
 
 const RETRY_DELAY_MS = 30_000;
-
-const selectUserId = (state) => selectUser(state)?.uid ?? null;
 
 /** Keeps the signed-in user's circle and its shares in the store. */
 export function createCircleObserver({ store, platform: { clock } }, backend) {

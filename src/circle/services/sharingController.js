@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
-import { selectSessionUserId } from '../../account/accountSlice.js';
-import { selectIsForeground, selectIsOnline } from '../../core/deviceSlice.js';
+import { selectOnlineUserId, selectSessionUserId } from '../../account/accountSlice.js';
+import { selectIsForeground } from '../../core/deviceSlice.js';
 import { showErrorNotice } from '../../core/noticeSlice.js';
 import { observeStore } from '../../core/observeStore.js';
 import { selectPosition } from '../../map/location/locationSlice.js';
@@ -25,16 +25,14 @@ const LOCATION_DEMAND = { profile: 'low', description: 'Sharing your location wi
 
 // A change of any of these can make a position or a pause ready to write.
 const WRITE_TRIGGERS = [
-  selectSessionUserId,
+  selectOnlineUserId,
   selectPendingPauseCircleId,
-  selectIsOnline,
   selectIsDisconnected,
   selectIsForeground,
 ];
 
 const selectMustPause = (state) => selectIsSharing(state) && selectIsCircleDisabled(state);
 const selectSharingCircleId = (state) => (selectIsSharing(state) ? selectCircle(state).id : null);
-const selectCanWrite = (state) => selectIsOnline(state) && selectSessionUserId(state) !== null;
 
 /** Makes the user's share on the server follow `isSharing` and the pending pause in the store. */
 export function createSharingController({ store, platform, location, account }, backend) {
@@ -62,7 +60,7 @@ export function createSharingController({ store, platform, location, account }, 
   }
 
   async function sendPositionIfDue() {
-    if (!select(selectIsSharing) || !select(selectCanWrite)) return;
+    if (!select(selectIsSharing) || !select(selectOnlineUserId)) return;
     const position = select(selectPosition);
     const nowMs = clock.now();
     if (!isSendDue({ ...sendState, position, nowMs, lastSent: select(selectLastSent) })) return;
@@ -91,7 +89,7 @@ export function createSharingController({ store, platform, location, account }, 
 
   function sendPendingPause() {
     const circleId = select(selectPendingPauseCircleId);
-    if (pauseWrite || !circleId || !select(selectCanWrite)) return pauseWrite;
+    if (pauseWrite || !circleId || !select(selectOnlineUserId)) return pauseWrite;
     clearTimeout(pauseRetryTimer);
     pauseWrite = pTimeout(writePause(circleId), WRITE_TIMEOUT_MS)
       .catch((error) => console.warn('Writing the pause failed', error))

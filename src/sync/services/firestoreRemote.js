@@ -8,31 +8,16 @@ import {
   onSnapshot,
   orderBy,
   query,
-  runTransaction,
   serverTimestamp,
   startAfter,
   Timestamp,
   where,
 } from 'firebase/firestore';
-import pTimeout from 'p-timeout';
+import { awaitResponse, commitTransaction } from '../../core/firestoreRequests.js';
 import { createRecordDocument, getCollectionName, parseRecordDocument } from '../recordDocument.js';
 import { getLineVersion } from '../recordMerge.js';
-import { ConnectionError } from './ConnectionError.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
-const TRANSACTION_OPTIONS = { maxAttempts: 3 };
-const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
-
-/** Rejects with a ConnectionError for every SDK failure that is not a refusal of the request. */
-async function awaitResponse(request) {
-  try {
-    const timeoutError = new ConnectionError(`No response in timeoutMs ${REQUEST_TIMEOUT_MS}`);
-    return await pTimeout(request, REQUEST_TIMEOUT_MS, timeoutError);
-  } catch (error) {
-    if (!error.code || REFUSAL_CODES.includes(error.code)) throw error;
-    throw new ConnectionError(`Request failed with code ${error.code}`, { cause: error });
-  }
-}
 
 function parseSnapshot(record, snapshot) {
   if (!snapshot.exists()) return null;
@@ -50,28 +35,25 @@ function describeChange(kind, snapshot) {
   };
 }
 
-/**
- * The account's records in Firestore. Every write is a transaction, because a transaction fails
- * offline, whereas a plain write stays queued and commits at an unknown later time.
- */
+/** The account's records in Firestore. */
 export function createFirestoreRemote(firestore) {
   const getHeadRef = (ownerId) => doc(firestore, 'syncHeads', ownerId);
   const getRecordRef = ({ kind, id }) => doc(firestore, getCollectionName(kind), id);
   const getChunkRef = (record, index) =>
     doc(getRecordRef(record), 'chunks', `${getLineVersion(record)}_${index}`);
-  const commitTransaction = (runOperations) =>
-    awaitResponse(runTransaction(firestore, runOperations, TRANSACTION_OPTIONS));
+  const commitOperations = (runOperations) =>
+    commitTransaction(firestore, runOperations, REQUEST_TIMEOUT_MS);
 
   return {
     /** Resolves with the account's version of `record`, or null. */
     readRecord: (record) =>
-      commitTransaction(async (transaction) =>
+      commitOperations(async (transaction) =>
         parseSnapshot(record, await transaction.get(getRecordRef(record))),
       ),
 
     /** Atomically replaces the account's version with `getNextRecord(version)` and returns that. */
     updateRecord: (record, getNextRecord) =>
-      commitTransaction(async (transaction) => {
+      commitOperations(async (transaction) => {
         const recordRef = getRecordRef(record);
         const headRef = getHeadRef(record.ownerId);
         // Reading the head serializes one owner's commits, so `updatedAt` increases in commit
@@ -91,7 +73,7 @@ export function createFirestoreRemote(firestore) {
       }),
 
     writeChunk: (record, index, { text, chunkCount }) =>
-      commitTransaction(async (transaction) => {
+      commitOperations(async (transaction) => {
         transaction.set(getChunkRef(record, index), {
           ownerId: record.ownerId,
           editedAt: record.editedAt.geometry,
@@ -101,7 +83,10 @@ export function createFirestoreRemote(firestore) {
       }),
 
     async readChunk(record, index) {
-      const snapshot = await awaitResponse(getDocFromServer(getChunkRef(record, index)));
+      const snapshot = await awaitResponse(
+        getDocFromServer(getChunkRef(record, index)),
+        REQUEST_TIMEOUT_MS,
+      );
       if (!snapshot.exists()) throw new Error(`${snapshot.ref.path} does not exist`);
       return snapshot.data();
     },
@@ -118,7 +103,7 @@ export function createFirestoreRemote(firestore) {
           : []),
         limitTo(limit),
       );
-      const { docs } = await awaitResponse(getDocsFromServer(changesQuery));
+      const { docs } = await awaitResponse(getDocsFromServer(changesQuery), REQUEST_TIMEOUT_MS);
       return docs.map((snapshot) => describeChange(kind, snapshot));
     },
 

@@ -1,6 +1,9 @@
 import pLimit from 'p-limit';
-import { observeLiveSession, selectSessionUserId } from '../../account/accountSlice.js';
-import { selectIsOnline } from '../../core/deviceSlice.js';
+import {
+  observeLiveSession,
+  selectOnlineUserId,
+  selectSessionUserId,
+} from '../../account/accountSlice.js';
 import { showErrorNotice } from '../../core/noticeSlice.js';
 import { observeStore } from '../../core/observeStore.js';
 import { finishPass, removeOwner, resetPass, selectSyncResult, startPass } from '../syncSlice.js';
@@ -9,8 +12,6 @@ import { runSyncPass } from './syncPass.js';
 
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
-
-const selectOnlineUserId = (state) => (selectIsOnline(state) ? selectSessionUserId(state) : null);
 
 const hasFailure = ({ hasConnectionFailure, refusedIds, failedDownloadCount }) =>
   hasConnectionFailure || refusedIds.length > 0 || failedDownloadCount > 0;

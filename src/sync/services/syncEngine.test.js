@@ -8,9 +8,9 @@ import {
   TRACK_FIELDS,
   WAYPOINT_FIELDS,
 } from '../../../test/helpers/syncDevice.js';
+import { ConnectionError } from '../../core/ConnectionError.js';
 import { selectNotice } from '../../core/noticeSlice.js';
 import { selectRefusedRecords, selectSyncResult } from '../syncSlice.js';
-import { ConnectionError } from './ConnectionError.js';
 
 const POINTS = createPoints(20);
 const MULTI_CHUNK_POINTS = createPoints(40_000);

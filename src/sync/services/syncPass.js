@@ -1,8 +1,8 @@
 import { selectSessionUserId } from '../../account/accountSlice.js';
+import { ConnectionError } from '../../core/ConnectionError.js';
 import { selectPendingRecords, selectRecordsById } from '../../tracks/librarySlice.js';
 import { RECORD_KINDS } from '../recordMerge.js';
 import { selectCursor, setCursor } from '../syncSlice.js';
-import { ConnectionError } from './ConnectionError.js';
 
 const PAGE_SIZE = 100;
 

@@ -14,7 +14,7 @@ import { ActiveLink } from './ActiveLink.js';
 import { createShareLink } from './shareLinks.js';
 
 const describeFailure = (error) =>
-  error.details?.reason === 'record-not-found'
+  error.details?.reason === 'recordNotFound'
     ? 'This needs to sync before it can be shared. Try again once it shows as synced.'
     : 'The link could not be created. Check your connection and try again.';
 

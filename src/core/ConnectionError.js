@@ -1,4 +1,4 @@
-/** A request did not reach the account, or its response was lost. It may still have been applied. */
+/** A request did not reach the server, or its response was lost. It may still have been applied. */
 export class ConnectionError extends Error {
   constructor(message, options) {
     super(message, options);
