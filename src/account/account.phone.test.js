@@ -28,6 +28,9 @@ async function renderFirstLaunch(options) {
   return runtime;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('leaves the welcome and sign-in screens when a user appears', async () => {
   const runtime = await renderFirstLaunch();
   await pressButton('Sign in with email');
@@ -102,4 +105,29 @@ test('asks before sign-in drops a typed address', async () => {
 
   await signIn(runtime);
   expect(listRouteNames(runtime)).toEqual(['Tabs']);
+});
+
+describe('the share sheet', () => {
+  async function openShareSheet(runtime) {
+    runtime.firebase = { functionsUrl: 'test://functions' };
+    const { id } = await saveTrack(runtime);
+    await act(async () => runtime.navigator.openScreen('TrackDetail', { recordId: id }));
+    await pressButton('Share link');
+  }
+
+  test('asks a guest to sign in', async () => {
+    await openShareSheet(await renderApp());
+
+    expect(screen.getByText(/^Sign in to send this track/)).toBeOnTheScreen();
+  });
+
+  test('tells an offline user why the link must wait', async () => {
+    const runtime = await renderApp({ isOnline: false });
+    await signIn(runtime);
+
+    await openShareSheet(runtime);
+
+    expect(screen.getByText(/has to wait for a connection/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Create link' })).toBeNull();
+  });
 });

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
+import { selectUserId } from '../account/accountSlice.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState, ErrorState } from '../ui/EmptyState.js';
 import { OfflineLine } from '../ui/OfflineLine.js';
 import { useRuntime } from '../ui/runtimeContext.js';
 import { Screen } from '../ui/Screen.js';
 import { Skeleton } from '../ui/Skeleton.js';
-import { selectUserId } from './communitySlice.js';
 import { AuthorActions } from './components/AuthorActions.js';
 import { PostContent } from './components/PostContent.js';
 import { ReportButton } from './components/ReportButton.js';

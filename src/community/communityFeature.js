@@ -1,8 +1,8 @@
 import { CommunityScreen } from './CommunityScreen.js';
-import { communitySlice } from './communitySlice.js';
+import { communitySlice, POST_SHEET_NAME } from './communitySlice.js';
 import { PostMapSheet } from './components/PostMapSheet.js';
 import { PostToCommunityButton } from './components/PostToCommunityButton.js';
-import { OpenPostLayers, POST_SHEET_NAME } from './layers/PostLayers.js';
+import { OpenPostLayers } from './layers/PostLayers.js';
 import { PhotoViewerScreen } from './PhotoViewerScreen.js';
 import { PostDetailScreen } from './PostDetailScreen.js';
 import { PostEditorScreen } from './PostEditorScreen.js';

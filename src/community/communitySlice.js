@@ -1,9 +1,10 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { selectUser } from '../account/accountSlice.js';
+import { selectUserId } from '../account/accountSlice.js';
 import { selectUnits } from '../core/settingsSlice.js';
 import { createCriteria, matchesCriteria } from './feedFilter.js';
 
+export const POST_SHEET_NAME = 'post';
 const MAX_STORED_REPORT_COUNT = 200;
 
 export const communitySlice = createSlice({
@@ -48,6 +49,9 @@ export const communitySlice = createSlice({
     addReportId(state, { payload }) {
       state.reportIds = [...state.reportIds, payload].slice(-MAX_STORED_REPORT_COUNT);
     },
+    removeUserReportIds(state, { payload: userId }) {
+      state.reportIds = state.reportIds.filter((reportId) => !reportId.endsWith(`_${userId}`));
+    },
   },
   selectors: {
     selectCategory: (state) => state.category,
@@ -71,6 +75,7 @@ export const {
   replacePost,
   removePost,
   addReportId,
+  removeUserReportIds,
 } = communitySlice.actions;
 export const {
   selectCategory,
@@ -81,8 +86,6 @@ export const {
   selectFeedPost,
   selectHasReport,
 } = communitySlice.selectors;
-
-export const selectUserId = (state) => selectUser(state)?.uid ?? null;
 
 export const selectCriteria = createSelector(
   [selectCategory, selectRadiusId, selectUnits, selectUserId],

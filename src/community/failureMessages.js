@@ -1,9 +1,9 @@
-import { isUnreachable } from './services/requestErrors.js';
+import { ConnectionError } from '../core/ConnectionError.js';
 
 const CONNECTION_ADVICE = 'Check your connection and try again.';
 
 export function describeSaveFailure(error) {
-  if (isUnreachable(error)) return `Your draft is still here. ${CONNECTION_ADVICE}`;
+  if (error instanceof ConnectionError) return `Your draft is still here. ${CONNECTION_ADVICE}`;
   return error.code === 'not-found'
     ? 'This post was changed or deleted on another device.'
     : 'Something went wrong. Your draft is still here, so you can try again.';

@@ -43,7 +43,7 @@ test("a guest's track joins the account, and its link opens for another guest", 
     .getByRole('link', { name: 'Open in Headland' })
     .getAttribute('href');
   await friend.page.goto(`${process.env.HEADLAND_URL}/?link=${deepLink}`);
-  await friend.pressButton('Save a copy');
+  await friend.pressButton('Save as route');
 
   await expect(friend.getText('On this phone')).toBeVisible();
   await friend.pressButton('Back');

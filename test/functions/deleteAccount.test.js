@@ -4,6 +4,7 @@ import { deleteAccount } from '../../functions/account/deleteAccount.js';
 import { selectUser } from '../../src/account/accountSlice.js';
 import { callFunction } from '../../src/core/firebase.js';
 import { createShareLink } from '../../src/sync/sharing/shareLinks.js';
+import { readDocument, seedCircle, seedShare } from '../helpers/circleFixtures.js';
 import { createAccount, getAdminAuth, getAdminFirestore } from '../helpers/emulatorAdmin.js';
 import { createClient } from '../helpers/emulatorClient.js';
 import {
@@ -11,7 +12,8 @@ import {
   startEmulatorDevice,
   stopEmulatorDevices,
 } from '../helpers/emulatorDevice.js';
-import { createPoints } from '../helpers/fixtures.js';
+import { createPoints, ORIGIN } from '../helpers/fixtures.js';
+import { JPEG_BYTES, storePost } from '../helpers/postFixtures.js';
 import { ROUTE_FIELDS, TRACK_FIELDS, WAYPOINT_FIELDS } from '../helpers/syncDevice.js';
 import { waitUntil } from '../helpers/waitUntil.js';
 
@@ -65,6 +67,36 @@ test("removes the user's documents, auth user and device copy, and nothing of an
   });
   expect(await listStoredKeys(device)).toEqual([]);
   expect(await listOwnedPaths(other.account.uid)).toHaveLength(4);
+});
+
+test("removes the user's circle membership, location share, posts and reports", async () => {
+  const firestore = getAdminFirestore();
+  const [account, other] = [await createAccount('Jo'), await createAccount('Sam')];
+  const { circleId } = await seedCircle([account, other]);
+  await seedShare(circleId, account.uid, { position: ORIGIN });
+  const postId = await storePost(firestore, {
+    author: account,
+    jpegs: [JPEG_BYTES],
+    points: POINTS,
+  });
+  const otherPostId = await storePost(firestore, { author: other });
+  const reportRef = firestore.doc(`reports/${otherPostId}_${account.uid}`);
+  await reportRef.set({ postId: otherPostId, reporterId: account.uid, reason: 'spam' });
+  const device = await startEmulatorDevice(account);
+
+  await device.account.deleteAccount(TEST_PASSWORD);
+
+  const circle = await readDocument(`circles/${circleId}`);
+  expect(circle).toMatchObject({ ownerId: other.uid, memberIds: [other.uid] });
+  expect(circle.memberNames).toEqual({ [other.uid]: 'Sam' });
+  const removedPaths = [
+    `locationShares/${circleId}_${account.uid}`,
+    `posts/${postId}`,
+    reportRef.path,
+  ];
+  expect((await Promise.all(removedPaths.map(readDocument))).filter(Boolean)).toEqual([]);
+  expect(await firestore.doc(`posts/${postId}`).listCollections()).toEqual([]);
+  expect(await readDocument(`posts/${otherPostId}`)).toBeDefined();
 });
 
 test('deletes nothing when the password is wrong', async () => {

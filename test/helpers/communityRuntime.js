@@ -25,7 +25,10 @@ export function createCommunityRuntime({
   moveMap(center);
   const feed = createFeedController({ store, firebase, platform });
   feed.start();
-  const posts = createPostService({ store, firebase, platform });
+  const deletionHandlers = [];
+  const accountController = { addDeletionHandler: (handler) => deletionHandlers.push(handler) };
+  const posts = createPostService({ store, firebase, platform, account: accountController });
+  posts.start();
   return {
     store,
     platform,
@@ -33,6 +36,7 @@ export function createCommunityRuntime({
     feed,
     posts,
     moveMap,
+    deletionHandlers,
     select: (selector) => selector(store.getState()),
   };
 }

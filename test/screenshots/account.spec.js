@@ -97,7 +97,7 @@ test('share link', async ({ launchPhone }) => {
   await savePage('share-page');
   await phone.page.evaluate(() => window.devControls.runtime.platform.backButton.pressButton());
   await openLink(phone, deepLink);
-  await expect(phone.getButton('Save a copy')).toBeVisible();
+  await expect(phone.getButton('Save as route')).toBeVisible();
   await phone.saveScreenshot('share-opened');
 
   await phone.pressButton('Back');

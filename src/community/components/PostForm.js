@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { DiscardGuard } from '../../ui/DiscardGuard.js';
 import { Screen } from '../../ui/Screen.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { TextField } from '../../ui/TextField.js';
@@ -9,7 +10,6 @@ import { usePhotoSelection } from '../hooks/usePhotoSelection.js';
 import { usePostSubmission } from '../hooks/usePostSubmission.js';
 import { getLocationForLine } from '../postDraft.js';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, POST_TYPES, postSchema } from '../postSchema.js';
-import { DiscardGuard } from './DiscardGuard.js';
 import { LineField } from './LineField.js';
 import { LocationField } from './LocationField.js';
 import { PhotoField } from './PhotoField.js';
@@ -23,15 +23,6 @@ const UPLOAD_PROMPT = {
   confirmLabel: 'Leave',
   cancelLabel: 'Stay',
 };
-
-function createDiscardPrompt(editedPost) {
-  return {
-    title: editedPost ? 'Discard your changes?' : 'Discard this post?',
-    message: 'What you entered will be lost.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-  };
-}
 
 /** The form of a new post, or of `editedPost`. */
 export function PostForm({ title, initialDraft, editedPost }) {
@@ -98,7 +89,8 @@ export function PostForm({ title, initialDraft, editedPost }) {
       </View>
       <DiscardGuard
         isActive={hasChanges}
-        {...(isSubmitting ? UPLOAD_PROMPT : createDiscardPrompt(editedPost))}
+        title={editedPost ? 'Discard your changes?' : 'Discard this post?'}
+        {...(isSubmitting && UPLOAD_PROMPT)}
       />
     </Screen>
   );

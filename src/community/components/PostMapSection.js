@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { showNotice } from '../../core/noticeSlice.js';
+import { truncateText } from '../../core/truncateText.js';
 import { PublishedLineActions } from '../../follow/components/PublishedLineActions.js';
 import { getLineStats } from '../../geo/lineStats.js';
 import { MapPreview } from '../../map/components/MapPreview.js';
@@ -16,15 +17,14 @@ import { ListRow } from '../../ui/ListRow.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { Skeleton } from '../../ui/Skeleton.js';
 import { colors, spacing } from '../../ui/theme.js';
+import { POST_SHEET_NAME } from '../communitySlice.js';
 import { useAttachment } from '../hooks/useAttachment.js';
-import { getPostTarget, POST_SHEET_NAME, PostLayers } from '../layers/PostLayers.js';
-
-const UNPAIRED_SURROGATE_AT_END = /[\uD800-\uDBFF]$/;
+import { getPostTarget, PostLayers } from '../layers/PostLayers.js';
 
 function LineDetails({ title, points, onCursorChange }) {
   const { navigator, store } = useRuntime();
   const stats = useMemo(() => getLineStats(points), [points]);
-  const name = title.trim().slice(0, MAX_NAME_LENGTH).replace(UNPAIRED_SURROGATE_AT_END, '');
+  const name = truncateText(title.trim(), MAX_NAME_LENGTH);
 
   function openSavedRoute(recordId) {
     store.dispatch(showNotice('Saved to your tracks'));

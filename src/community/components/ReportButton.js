@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectUserId } from '../../account/accountSlice.js';
 import { showNotice } from '../../core/noticeSlice.js';
 import { AppText } from '../../ui/AppText.js';
 import { Button } from '../../ui/Button.js';
@@ -7,7 +8,7 @@ import { useRuntime } from '../../ui/runtimeContext.js';
 import { ModalSheet } from '../../ui/Sheet.js';
 import { colors } from '../../ui/theme.js';
 import { useAction } from '../../ui/useAction.js';
-import { selectHasReport, selectUserId } from '../communitySlice.js';
+import { selectHasReport } from '../communitySlice.js';
 import { describeReportFailure } from '../failureMessages.js';
 import { REPORT_REASONS } from '../postSchema.js';
 import { getReportId } from '../services/postDocuments.js';

@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
+import { selectUserId } from '../../account/accountSlice.js';
 import { GuestState } from '../../account/components/GuestState.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { Screen } from '../../ui/Screen.js';
-import { selectUserId } from '../communitySlice.js';
 
 /** Renders `children` for a signed-in user, and otherwise an explanation in a Screen. */
 export function SignedInGate({ children, ...screenProps }) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectUserId } from '../../account/accountSlice.js';
 import { showNotice } from '../../core/noticeSlice.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { selectUserId } from '../communitySlice.js';
 import { describeSaveFailure } from '../failureMessages.js';
 import { createPostId } from '../services/postDocuments.js';
 

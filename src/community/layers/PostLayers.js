@@ -6,9 +6,8 @@ import { selectTopSheet } from '../../map/mapSlice.js';
 import { Icon } from '../../ui/Icon.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { colors, radii, shadows } from '../../ui/theme.js';
+import { POST_SHEET_NAME } from '../communitySlice.js';
 import { POST_TYPES } from '../postSchema.js';
-
-export const POST_SHEET_NAME = 'post';
 
 const LOCATION_ZOOM = 13;
 

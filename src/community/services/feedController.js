@@ -1,5 +1,6 @@
-import { selectSessionUserId } from '../../account/accountSlice.js';
-import { selectIsOnline } from '../../core/deviceSlice.js';
+import { selectOnlineUserId, selectUserId } from '../../account/accountSlice.js';
+import { observeSignOut } from '../../account/observeSignOut.js';
+import { ConnectionError } from '../../core/ConnectionError.js';
 import { observeStore } from '../../core/observeStore.js';
 import { getDistanceM } from '../../geo/distance.js';
 import { selectMapCenter } from '../../map/mapSlice.js';
@@ -10,13 +11,11 @@ import {
   selectHasNextPage,
   selectIsFeedBusy,
   selectIsFeedForCriteria,
-  selectUserId,
   setFeed,
   setFeedStatus,
 } from '../communitySlice.js';
 import { createFeedCache } from './feedCache.js';
 import { readFeedPage } from './readFeedPage.js';
-import { isUnreachable } from './requestErrors.js';
 
 const MAX_CENTER_OFFSET_M = 100;
 const MAX_FEED_AGE_MS = 10 * 60_000;
@@ -27,7 +26,7 @@ export function createFeedController({ store, firebase, platform: { clock, files
   const select = (selector) => selector(store.getState());
   let latestRequest = null;
 
-  const canRequest = () => select(selectIsOnline) && select(selectSessionUserId) !== null;
+  const canRequest = () => select(selectOnlineUserId) !== null;
 
   function cancelRequest() {
     latestRequest = null;
@@ -45,7 +44,7 @@ export function createFeedController({ store, firebase, platform: { clock, files
     } catch (error) {
       console.warn('Reading a feed page failed', error);
       if (latestRequest !== request) return;
-      store.dispatch(setFeedStatus(isUnreachable(error) ? 'unreachable' : 'failed'));
+      store.dispatch(setFeedStatus(error instanceof ConnectionError ? 'unreachable' : 'failed'));
     }
   }
 
@@ -76,8 +75,7 @@ export function createFeedController({ store, firebase, platform: { clock, files
 
   return {
     start() {
-      observeStore(store, selectUserId, (userId, previousUserId) => {
-        if (previousUserId === null) return;
+      observeSignOut(store, () => {
         cancelRequest();
         store.dispatch(setFeed(null));
         cache.deleteFeed();

@@ -1,14 +1,17 @@
 import { doc, getDocFromServer, onSnapshot, serverTimestamp } from 'firebase/firestore';
-import pTimeout from 'p-timeout';
 import { lru } from 'tiny-lru';
-import { selectSessionUserId } from '../../account/accountSlice.js';
-import { selectIsOnline } from '../../core/deviceSlice.js';
+import { selectOnlineUserId, selectUserId } from '../../account/accountSlice.js';
+import { observeSignOut } from '../../account/observeSignOut.js';
+import { ConnectionError } from '../../core/ConnectionError.js';
+import { awaitResponse, commitTransaction } from '../../core/firestoreRequests.js';
+import { closeSheet } from '../../map/mapSlice.js';
 import {
   addReportId,
   invalidateFeed,
+  POST_SHEET_NAME,
   removePost,
+  removeUserReportIds,
   replacePost,
-  selectUserId,
 } from '../communitySlice.js';
 import {
   FORMAT_VERSION,
@@ -17,21 +20,20 @@ import {
   parsePost,
   parsePublishedLine,
 } from './postDocuments.js';
-import { createRequestError } from './requestErrors.js';
-import { commitWrite, writePost } from './writePost.js';
+import { WRITE_TIMEOUT_MS, writePost } from './writePost.js';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 const CACHED_ATTACHMENT_COUNT = 15;
 
 /** Reads and changes single posts, and keeps the loaded feed consistent with them. */
-export function createPostService({ store, firebase, platform: { clock } }) {
+export function createPostService({ store, firebase, account, platform: { clock } }) {
   const attachmentCache = lru(CACHED_ATTACHMENT_COUNT);
+  const commitWrite = (runOperations) =>
+    commitTransaction(firebase.firestore, runOperations, WRITE_TIMEOUT_MS);
 
   function requireOnlineUserId() {
-    const userId = selectSessionUserId(store.getState());
-    if (userId === null || !selectIsOnline(store.getState())) {
-      throw createRequestError('unavailable', 'The request needs a connection and a session');
-    }
+    const userId = selectOnlineUserId(store.getState());
+    if (userId === null) throw new ConnectionError('The request needs a connection and a session');
     return userId;
   }
 
@@ -39,17 +41,25 @@ export function createPostService({ store, firebase, platform: { clock } }) {
     const cacheKey = `${selectUserId(store.getState())}/${path}`;
     if (attachmentCache.has(cacheKey)) return attachmentCache.get(cacheKey);
     requireOnlineUserId();
-    const snapshot = await pTimeout(
+    const snapshot = await awaitResponse(
       getDocFromServer(doc(firebase.firestore, path)),
       DOWNLOAD_TIMEOUT_MS,
     );
-    if (!snapshot.exists()) throw createRequestError('not-found', `path ${path} does not exist`);
+    if (!snapshot.exists()) throw new Error(`path ${path} does not exist`);
     const attachment = parseSnapshot(snapshot);
     attachmentCache.set(cacheKey, attachment);
     return attachment;
   }
 
   return {
+    start() {
+      observeSignOut(store, () => {
+        attachmentCache.clear();
+        store.dispatch(closeSheet(POST_SHEET_NAME));
+      });
+      account.addDeletionHandler((userId) => store.dispatch(removeUserReportIds(userId)));
+    },
+
     /**
      * Calls `listener({ status, post? })` and returns the function that unsubscribes. `status` is
      * 'current', 'unreachable', 'failed', or 'removed' for a post that is deleted or hidden.
@@ -106,7 +116,7 @@ export function createPostService({ store, firebase, platform: { clock } }) {
     /** A Cloud Function then deletes the attachments, which others can no longer read. */
     async deletePost(postId) {
       requireOnlineUserId();
-      await commitWrite(firebase.firestore, async (transaction) => {
+      await commitWrite(async (transaction) => {
         transaction.delete(doc(firebase.firestore, 'posts', postId));
       });
       store.dispatch(removePost(postId));
@@ -115,7 +125,7 @@ export function createPostService({ store, firebase, platform: { clock } }) {
     async reportPost(postId, reason) {
       const reporterId = requireOnlineUserId();
       const reportId = getReportId(postId, reporterId);
-      await commitWrite(firebase.firestore, async (transaction) => {
+      await commitWrite(async (transaction) => {
         transaction.set(doc(firebase.firestore, 'reports', reportId), {
           formatVersion: FORMAT_VERSION,
           postId,

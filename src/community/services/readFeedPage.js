@@ -9,13 +9,13 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import pTimeout from 'p-timeout';
+import { awaitResponse } from '../../core/firestoreRequests.js';
 import { matchesCriteria } from '../feedFilter.js';
 import { listCoveringCells } from '../geohashCells.js';
 import { parsePost } from './postDocuments.js';
 
 export const QUERY_LIMIT = 20;
-export const MAX_QUERY_COUNT = 4;
+const MAX_QUERY_COUNT = 4;
 const MIN_PAGE_SIZE = 8;
 const QUERY_TIMEOUT_MS = 20_000;
 
@@ -44,7 +44,7 @@ function createCursor(snapshot) {
 export async function readFeedPage(firestore, { criteria, center, cursor = null }) {
   const page = { posts: [], cursor };
   for (let queryIndex = 0; queryIndex < MAX_QUERY_COUNT; queryIndex += 1) {
-    const { docs } = await pTimeout(
+    const { docs } = await awaitResponse(
       getDocsFromServer(createQuery(firestore, criteria, center, page.cursor)),
       QUERY_TIMEOUT_MS,
     );

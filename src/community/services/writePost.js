@@ -1,5 +1,5 @@
-import { Bytes, doc, runTransaction, serverTimestamp, Timestamp } from 'firebase/firestore';
-import pTimeout from 'p-timeout';
+import { Bytes, doc, serverTimestamp, Timestamp } from 'firebase/firestore';
+import { commitTransaction } from '../../core/firestoreRequests.js';
 import { encodePoints } from '../../geo/pointCodec.js';
 import {
   createPostContent,
@@ -8,16 +8,10 @@ import {
   getPhotoPath,
   listAttachmentPaths,
 } from './postDocuments.js';
-import { createRequestError } from './requestErrors.js';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
-const WRITE_TIMEOUT_MS = 20_000;
+export const WRITE_TIMEOUT_MS = 20_000;
 const UNPUBLISHED_LIFETIME_MS = 7 * 24 * 3600_000;
-
-/** A transaction fails while offline; a plain write would be queued and could commit much later. */
-export function commitWrite(firestore, updateFunction, timeoutMs = WRITE_TIMEOUT_MS) {
-  return pTimeout(runTransaction(firestore, updateFunction, { maxAttempts: 3 }), timeoutMs);
-}
 
 function listAttachments(postId, { photos, line }) {
   const attachments = photos.map(({ id, jpeg, thumbnail }) => ({
@@ -33,7 +27,7 @@ function listAttachments(postId, { photos, line }) {
 
 function uploadAttachment(firestore, path, fields) {
   const reference = doc(firestore, path);
-  return commitWrite(
+  return commitTransaction(
     firestore,
     async (transaction) => {
       if (!(await transaction.get(reference)).exists()) transaction.set(reference, fields);
@@ -64,7 +58,9 @@ async function publishPost(transaction, firestore, { postId, authorId, draft, ed
       .forEach((path) => transaction.delete(doc(firestore, path)));
     return;
   }
-  if (editedPost) throw createRequestError('not-found', `postId ${postId} was deleted`);
+  if (editedPost) {
+    throw Object.assign(new Error(`postId ${postId} was deleted`), { code: 'not-found' });
+  }
   transaction.set(reference, {
     ...content,
     formatVersion: FORMAT_VERSION,
@@ -94,5 +90,9 @@ export async function writePost(firestore, { onProgress, nowMs, ...request }) {
     await uploadAttachment(firestore, path, fields);
   }
   onProgress({ completedCount: uploads.length, stepCount });
-  await commitWrite(firestore, (transaction) => publishPost(transaction, firestore, request));
+  await commitTransaction(
+    firestore,
+    (transaction) => publishPost(transaction, firestore, request),
+    WRITE_TIMEOUT_MS,
+  );
 }

@@ -1,3 +1,4 @@
+import { waitForDelay } from '../../core/abortable.js';
 import { DownloadError } from '../downloadFailures.js';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -41,19 +42,6 @@ async function requestBytes(requestHttp, { url, type }, signal) {
   if (response.body.length === 0) return null;
   if (hasExpectedFormat(response, type)) return response.body;
   throw new DownloadError('server', `${url} returned "${response.contentType}", expected ${type}`);
-}
-
-/** Resolves after `durationMs`, or as soon as `signal` aborts. */
-function waitForDelay(durationMs, signal) {
-  return new Promise((resolve) => {
-    function endDelay() {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', endDelay);
-      resolve();
-    }
-    const timer = setTimeout(endDelay, durationMs);
-    signal.addEventListener('abort', endDelay);
-  });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { waitForNextTask } from '../../core/waitForNextTask.js';
 import { MAP_FONTS } from '../../map/catalog/layerCatalog.js';
 import { GLYPHS_DIRECTORY } from '../offlinePaths.js';
 
@@ -35,7 +36,7 @@ export async function writeEmptyGlyphRanges(files) {
     for (let index = 0; index < missingNames.length; index += WRITES_PER_TASK) {
       const taskNames = missingNames.slice(index, index + WRITES_PER_TASK);
       await Promise.all(taskNames.map((name) => files.writeFile(`${directory}/${name}`, '')));
-      await new Promise((resolve) => setTimeout(resolve));
+      await waitForNextTask();
     }
   }
 }

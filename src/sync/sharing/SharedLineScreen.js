@@ -3,47 +3,31 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../../core/deviceSlice.js';
 import { callFunction } from '../../core/firebase.js';
 import { showNotice } from '../../core/noticeSlice.js';
-import { FollowButton } from '../../follow/components/FollowButton.js';
+import { PublishedLineActions } from '../../follow/components/PublishedLineActions.js';
 import { getBounds } from '../../geo/bounds.js';
 import { showOnMap } from '../../map/showOnMap.js';
 import { LineDetailView } from '../../tracks/components/LineDetailView.js';
 import { Button } from '../../ui/Button.js';
 import { EmptyState, ErrorState } from '../../ui/EmptyState.js';
 import { IconLabel } from '../../ui/IconLabel.js';
-import { layoutStyles, Row } from '../../ui/Row.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { Screen } from '../../ui/Screen.js';
 import { Skeleton } from '../../ui/Skeleton.js';
-import { useAction } from '../../ui/useAction.js';
 import { useAsyncValue } from '../../ui/useAsyncValue.js';
 
 function SharedLine({ share, navigation }) {
-  const { library } = useRuntime();
   const dispatch = useDispatch();
   const { name, kind, activity, points } = share;
   const line = useMemo(() => ({ ...share, bounds: getBounds(share.points) }), [share]);
-  // A published line has no times, so its copy is a route.
-  const [saveCopy, isSaving] = useAction(async () => {
-    const fields = { kind: 'route', name, source: 'community', waypoints: [] };
-    const { id } = await library.createRecord(fields, points);
+  function openSavedRoute(recordId) {
     dispatch(showNotice('Saved to your tracks'));
-    navigation.replace('TrackDetail', { recordId: id });
-  }, 'The copy could not be saved. Free some space and try again.');
+    navigation.replace('TrackDetail', { recordId });
+  }
 
   const subtitle = <IconLabel icon="link-variant" label={`A ${kind} shared with you`} />;
   return (
     <LineDetailView line={line} points={points} subtitle={subtitle}>
-      <Row>
-        <FollowButton line={{ name, activity, points }} style={layoutStyles.fill} />
-        <Button
-          variant="secondary"
-          icon="bookmark-plus-outline"
-          label="Save a copy"
-          isLoading={isSaving}
-          style={layoutStyles.fill}
-          onPress={saveCopy}
-        />
-      </Row>
+      <PublishedLineActions line={{ name, activity, points }} onSaved={openSavedRoute} />
     </LineDetailView>
   );
 }
