@@ -21,6 +21,7 @@ export function readConfiguration() {
     serviceUrls: {
       nws: process.env.EXPO_PUBLIC_NWS_URL,
       openMeteo: process.env.EXPO_PUBLIC_OPEN_METEO_URL,
+      openMeteoCredit: process.env.EXPO_PUBLIC_OPEN_METEO_CREDIT_URL,
       tides: process.env.EXPO_PUBLIC_TIDES_URL,
       radar: process.env.EXPO_PUBLIC_RADAR_URL,
       overpass: process.env.EXPO_PUBLIC_OVERPASS_URL,

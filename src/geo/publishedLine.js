@@ -2,7 +2,7 @@ import { getCumulativeDistancesM, getPositionAlong } from './distance.js';
 import { reduceLine } from './line.js';
 
 export const HIDDEN_END_LENGTH_M = 200;
-export const MAX_PUBLISHED_POINT_COUNT = 5000;
+const MAX_PUBLISHED_POINT_COUNT = 5000;
 
 function trimEnds(points) {
   const distancesM = getCumulativeDistancesM(points);

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFix, createWalk } from '../../test/helpers/fixtures.js';
+import { pressButton } from '../../test/helpers/pressButton.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
 import { getDistanceM } from '../geo/distance.js';
 
@@ -11,9 +12,6 @@ const CAMERA = {
 };
 
 const getMapProps = () => screen.getByTestId('map-view').props;
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function panMap() {
   return act(async () => {

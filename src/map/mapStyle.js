@@ -1,7 +1,7 @@
 import { colors } from '../ui/theme.js';
 
 /** Drawing levels, lowest first. Every layer names one in its `level` field. */
-export const MAP_LEVELS = [
+const MAP_LEVELS = [
   'background',
   'base',
   'chart',

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createWalk } from '../../test/helpers/fixtures.js';
+import { pressButton } from '../../test/helpers/pressButton.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
 import { selectRecords } from '../tracks/librarySlice.js';
-
-async function pressButton(name) {
-  const button = (await screen.findAllByRole('button', { name })).at(-1);
-  await act(async () => fireEvent.press(button));
-}
 
 async function recordWalk() {
   const runtime = await renderApp();
@@ -70,4 +66,14 @@ test('discards only after a confirmation', async () => {
   await pressButton('Discard recording');
 
   expect(recorder.getPoints()).toEqual([]);
+});
+
+test('shows the time spent in the background as soon as the app returns', async () => {
+  const { platform } = await recordWalk();
+  await act(() => platform.appState.setIsForeground(false));
+  platform.clock.advanceTime(200_000);
+
+  await act(() => platform.appState.setIsForeground(true));
+
+  expect(screen.getByText('0:10:00')).toBeOnTheScreen();
 });

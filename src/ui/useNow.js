@@ -1,13 +1,26 @@
 import { useEffect, useState } from 'react';
+import { selectIsForeground } from '../core/deviceSlice.js';
+import { observeStore } from '../core/observeStore.js';
 import { useRuntime } from './runtimeContext.js';
 
-/** Returns the clock's time in epoch milliseconds, refreshed every `intervalMs`. */
+/**
+ * Returns the clock's time in epoch milliseconds. It is refreshed every `intervalMs` in the
+ * foreground, and on each return to it, so that old data never looks current.
+ */
 export function useNow(intervalMs) {
-  const { clock } = useRuntime().platform;
+  const { platform, store } = useRuntime();
+  const { clock } = platform;
   const [nowMs, setNowMs] = useState(clock.now);
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(clock.now()), intervalMs);
-    return () => clearInterval(timer);
-  }, [clock, intervalMs]);
+    function refreshTime() {
+      if (selectIsForeground(store.getState())) setNowMs(clock.now());
+    }
+    const timer = setInterval(refreshTime, intervalMs);
+    const stopObserving = observeStore(store, selectIsForeground, refreshTime);
+    return () => {
+      clearInterval(timer);
+      stopObserving();
+    };
+  }, [clock, store, intervalMs]);
   return nowMs;
 }

@@ -11,7 +11,7 @@ const formatHex = (value) => value.toString(16).toUpperCase().padStart(2, '0');
 const splitWord = (value) => [Math.round(value) >> 8, Math.round(value) & 0xff];
 
 /** Returns the data bytes of `pid` for a drive on a winding road. */
-export function simulateParameter(pid, timeMs) {
+function simulateParameter(pid, timeMs) {
   const getWave = (periodS) => Math.sin((2 * Math.PI * timeMs) / (periodS * 1000));
   const engineLoad = 0.6 * getWave(170) + 0.3 * getWave(61) + 0.1 * getWave(9);
   return {

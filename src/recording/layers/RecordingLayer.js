@@ -14,7 +14,7 @@ const LAYERS = [
   DOT_LAYER,
 ];
 
-export function createRecordingGroup(id, points, startPoint) {
+function createRecordingGroup(id, points, startPoint) {
   const dots = startPoint ? [createPointFeature(startPoint, { color: colors.success })] : [];
   return {
     id,
