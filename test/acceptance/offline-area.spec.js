@@ -64,7 +64,7 @@ for (const [description, startOutage] of Object.entries(OUTAGES)) {
     await pollMap('labels').toContain('Trapper Lake');
     // MapLibre draws a few glyphs locally when a range fails; a loaded range has about 190.
     await pollMap('glyphCount').toBeGreaterThan(150);
-    await expect(phone.getText('Slope is unknown in hatched areas')).toBeHidden();
+    await expect(phone.getText('No slope data in hatched areas')).toBeHidden();
 
     await phone.waitForMaps();
     await page.locator('.maplibregl-canvas').click({ position: { x: 120, y: 420 }, delay: 1500 });
