@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { DISCARD_PROMPT } from './discardPrompt.js';
 
@@ -8,10 +7,7 @@ import { DISCARD_PROMPT } from './discardPrompt.js';
 export function DiscardGuard({ isActive, ...props }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isActive, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
   return (
     <ConfirmSheet

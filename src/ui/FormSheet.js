@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { DISCARD_PROMPT } from './discardPrompt.js';
@@ -29,7 +28,6 @@ export function FormSheet({ title, initialValues, onClose, children, ...formOpti
       onClose();
       return;
     }
-    Keyboard.dismiss();
     setDraftValues(valuesRef.current);
     setIsConfirming(true);
   }

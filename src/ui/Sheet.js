@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useEffect } from 'react';
+import { createContext, useEffect, useId } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText.js';
@@ -71,12 +71,16 @@ function renderBackdrop(props) {
  * the state of a text field inside a child component, and navigate with `runtime.navigator`.
  */
 export function ModalSheet({ title, onClose, children }) {
+  // The portal host renders a list. Without a key, a sheet would inherit the closed state of the
+  // one that it replaces.
+  const sheetKey = useId();
   useBackHandler(onClose);
   // A sheet avoids the keyboard only for its own text fields, so an open keyboard would cover it.
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Sheet
+        key={sheetKey}
         backgroundStyle={[styles.background, styles.modalBackground]}
         backdropComponent={renderBackdrop}
         onClose={onClose}
