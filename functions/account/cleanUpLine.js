@@ -1,6 +1,6 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { firestore } from '../shared/admin.js';
-import { deleteMatches } from '../shared/deleteMatches.js';
+import { firestore } from '../common/admin.js';
+import { deleteMatches } from '../common/deleteMatches.js';
 
 /** Deletes the chunks of earlier versions of a line, and the chunks and share of a deleted one. */
 async function cleanUpLine({ data: { before, after } }) {

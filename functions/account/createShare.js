@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { array, mixed, number, object, string } from 'yup';
-import { firestore } from '../shared/admin.js';
-import { defineUserFunction } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { defineUserFunction } from '../common/callable.js';
 import { getShareRef, readOwnedRecord, RECORD_ADDRESS_FIELDS, writeShareId } from './shares.js';
 
 const FORMAT_VERSION = 1;

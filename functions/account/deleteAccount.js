@@ -2,9 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { removeUserFromCircles } from '../circle/removeUserFromCircles.js';
 import { deleteUserPosts } from '../community/deleteUserPosts.js';
-import { auth, firestore } from '../shared/admin.js';
-import { createRefusal } from '../shared/callable.js';
-import { deleteMatches } from '../shared/deleteMatches.js';
+import { auth, firestore } from '../common/admin.js';
+import { createRefusal } from '../common/callable.js';
+import { deleteMatches } from '../common/deleteMatches.js';
 
 const MAX_SIGN_IN_AGE_S = 5 * 60;
 

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { object } from 'yup';
-import { firestore } from '../shared/admin.js';
-import { defineUserFunction } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { defineUserFunction } from '../common/callable.js';
 import { getShareRef, readOwnedRecord, RECORD_ADDRESS_FIELDS, writeShareId } from './shares.js';
 
 export const revokeShare = defineUserFunction(object(RECORD_ADDRESS_FIELDS), ({ userId, data }) =>

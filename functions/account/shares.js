@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { string } from 'yup';
-import { firestore } from '../shared/admin.js';
-import { createRefusal } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { createRefusal } from '../common/callable.js';
 
 const SHARE_ID_PATTERN = /^[\w-]{22}$/;
 

@@ -1,5 +1,5 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { firestore } from '../shared/admin.js';
+import { firestore } from '../common/admin.js';
 import { findUserCircle, getDisplayName, getNameField } from './membership.js';
 
 /** Copies a changed display name into the user's circle. */

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { object } from 'yup';
-import { firestore } from '../shared/admin.js';
-import { defineUserFunction } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { defineUserFunction } from '../common/callable.js';
 import { documentIdSchema, INVITE_LIFETIME_HOURS } from './circleSchemas.js';
 import { generateInviteCode } from './generateInviteCode.js';
 import { getMemberCircle } from './membership.js';

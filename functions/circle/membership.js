@@ -1,6 +1,6 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { firestore } from '../shared/admin.js';
-import { createRefusal } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { createRefusal } from '../common/callable.js';
 
 export const circles = firestore.collection('circles');
 export const NO_INVITE = { inviteCode: null, inviteExpiresAt: null };

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { defineUserFunction } from '../shared/callable.js';
+import { defineUserFunction } from '../common/callable.js';
 import { inviteCodeSchema } from './circleSchemas.js';
 import { runInviteTransaction } from './runInviteTransaction.js';
 

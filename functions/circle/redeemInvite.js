@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { object } from 'yup';
-import { createRefusal, defineUserFunction } from '../shared/callable.js';
+import { createRefusal, defineUserFunction } from '../common/callable.js';
 import { documentIdSchema, inviteCodeSchema } from './circleSchemas.js';
 import { deleteMembership, findUserCircle, getDisplayName, getNameField } from './membership.js';
 import { runInviteTransaction } from './runInviteTransaction.js';

@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { firestore } from '../shared/admin.js';
-import { createRefusal, defineUserFunction } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { createRefusal, defineUserFunction } from '../common/callable.js';
 import { documentIdSchema } from './circleSchemas.js';
 import { deleteMembership, getOwnedCircle, NO_INVITE } from './membership.js';
 

@@ -1,4 +1,4 @@
-import { firestore } from '../shared/admin.js';
+import { firestore } from '../common/admin.js';
 import { deleteMembership, findUserCircle } from './membership.js';
 
 /** Deletes the membership, share and invite attempts of `userId`. Safe to repeat. */

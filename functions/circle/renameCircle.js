@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { firestore } from '../shared/admin.js';
-import { defineUserFunction } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { defineUserFunction } from '../common/callable.js';
 import { circleNameSchema, documentIdSchema } from './circleSchemas.js';
 import { getOwnedCircle } from './membership.js';
 

@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { firestore } from '../shared/admin.js';
-import { createRefusal } from '../shared/callable.js';
+import { firestore } from '../common/admin.js';
+import { createRefusal } from '../common/callable.js';
 import { MAX_MEMBER_COUNT } from './circleSchemas.js';
 import { circles } from './membership.js';
 

@@ -1,5 +1,5 @@
 import { onDocumentDeleted } from 'firebase-functions/firestore';
-import { firestore } from '../shared/admin.js';
+import { firestore } from '../common/admin.js';
 import { deletePostDependents } from './postData.js';
 
 export const cleanUpDeletedPost = onDocumentDeleted(

@@ -1,5 +1,5 @@
-import { firestore } from '../shared/admin.js';
-import { deleteMatches } from '../shared/deleteMatches.js';
+import { firestore } from '../common/admin.js';
+import { deleteMatches } from '../common/deleteMatches.js';
 import { ATTACHMENT_COLLECTIONS, deletePostDependents, visitPostPages } from './postData.js';
 
 async function deletePost(postReference) {

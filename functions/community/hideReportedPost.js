@@ -1,5 +1,5 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { firestore } from '../shared/admin.js';
+import { firestore } from '../common/admin.js';
 
 const HIDING_REPORT_COUNT = 3;
 const MAX_COUNTED_REPORT_COUNT = 100;

@@ -1,5 +1,5 @@
-import { firestore } from '../shared/admin.js';
-import { deleteMatches } from '../shared/deleteMatches.js';
+import { firestore } from '../common/admin.js';
+import { deleteMatches } from '../common/deleteMatches.js';
 
 const PAGE_SIZE = 50;
 

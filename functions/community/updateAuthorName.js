@@ -1,5 +1,5 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { firestore } from '../shared/admin.js';
+import { firestore } from '../common/admin.js';
 import { visitPostPages } from './postData.js';
 
 /** Reads the current profile instead of the event's, because events can arrive out of order. */

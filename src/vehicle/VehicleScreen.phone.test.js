@@ -60,3 +60,16 @@ test('a reading re-renders no gauge while another tab is shown', async () => {
   await act(async () => runtime.navigator.openScreen('Vehicle'));
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
+
+test('a reading re-renders the gauge strip and not the map', async () => {
+  await openWithRememberedAdapter();
+  await act(async () => runtime.navigator.openScreen('Map'));
+  const { MapView, MapSource } = runtime.platform;
+  MapView.mockClear();
+  MapSource.mockClear();
+
+  act(() => runtime.vehicle.readings.addValue('rpm', 6543));
+
+  expect(screen.getByLabelText('RPM: 6,543 rpm')).toBeOnTheScreen();
+  expect([...MapView.mock.calls, ...MapSource.mock.calls]).toEqual([]);
+});

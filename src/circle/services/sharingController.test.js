@@ -30,7 +30,7 @@ const select = (selectValue) => selectValue(runtime.store.getState());
 const listWriteTimesS = () =>
   backend.writes.map(({ position }) => (position ? (position.t - START_MS) / 1000 : 'pause'));
 
-async function dispatch(action) {
+async function dispatchAction(action) {
   runtime.store.dispatch(action);
   await flushPromises();
 }
@@ -60,7 +60,7 @@ async function startProcess({ isOnline = true } = {}) {
 }
 
 /** Delivers a fix every 10 s, without running any timer, as in the background. */
-async function travel({ durationS, speed = 1.5 }) {
+async function simulateTravel({ durationS, speed = 1.5 }) {
   for (let elapsedS = 0; elapsedS < durationS; elapsedS += 10) {
     clock.advanceTime(10_000);
     const timeS = clock.offsetMs / 1000;
@@ -77,19 +77,19 @@ beforeEach(async () => {
   storage = createMemoryBackend();
   await startProcess();
   backend.circleHandlers.onValue(FAMILY);
-  await dispatch(startSharing(FAMILY.id));
+  await dispatchAction(startSharing(FAMILY.id));
 });
 afterEach(() => jest.useRealTimers());
 
 describe('sending', () => {
   test('sends every 30 s while moving, with speed and battery', async () => {
-    await travel({ durationS: 100 });
+    await simulateTravel({ durationS: 100 });
     expect(listWriteTimesS()).toEqual([10, 40, 70, 100]);
     expect(backend.writes[0]).toMatchObject({ position: { speed: 1.5 }, batteryPercent: 76 });
   });
 
   test('sends every 5 minutes while still', async () => {
-    await travel({ durationS: 700, speed: 0 });
+    await simulateTravel({ durationS: 700, speed: 0 });
     expect(listWriteTimesS()).toEqual([10, 310, 610]);
   });
 
@@ -98,32 +98,32 @@ describe('sending', () => {
   });
 
   test('keeps sharing and its interval after a restart', async () => {
-    await travel({ durationS: 10 });
+    await simulateTravel({ durationS: 10 });
     await startProcess();
-    await travel({ durationS: 30 });
+    await simulateTravel({ durationS: 30 });
     expect(listWriteTimesS()).toEqual([10, 40]);
   });
 
   test('keeps sending when an earlier write never settles', async () => {
     backend.gate = new Promise(() => {});
-    await travel({ durationS: 10 });
+    await simulateTravel({ durationS: 10 });
     backend.gate = null;
-    await travel({ durationS: 30 });
+    await simulateTravel({ durationS: 30 });
     expect(listWriteTimesS()).toEqual([40]);
   });
 
   test('does not send an old position on reconnection', async () => {
-    await dispatch(setIsOnline(false));
-    await travel({ durationS: 60 });
+    await dispatchAction(setIsOnline(false));
+    await simulateTravel({ durationS: 60 });
     clock.advanceTime(600_000);
-    await dispatch(setIsOnline(true));
+    await dispatchAction(setIsOnline(true));
     expect(backend.writes).toEqual([]);
   });
 
   test('starts for a joined circle whose snapshot arrives later', async () => {
-    await dispatch(startSharing('crew'));
+    await dispatchAction(startSharing('crew'));
     backend.circleHandlers.onValue({ ...FAMILY, id: 'crew' });
-    await travel({ durationS: 10 });
+    await simulateTravel({ durationS: 10 });
     expect(backend.writes).toMatchObject([{ circleId: 'crew' }]);
   });
 
@@ -135,9 +135,9 @@ describe('sending', () => {
 
 describe('pausing', () => {
   test('writes the pause, stops the task and sends nothing more', async () => {
-    await travel({ durationS: 10 });
-    await dispatch(pauseSharing());
-    await travel({ durationS: 400 });
+    await simulateTravel({ durationS: 10 });
+    await dispatchAction(pauseSharing());
+    await simulateTravel({ durationS: 400 });
     expect(listWriteTimesS()).toEqual([10, 'pause']);
     expect(runtime.platform.location.task).toBeNull();
   });
@@ -145,44 +145,44 @@ describe('pausing', () => {
   test('drops a position that is in flight', async () => {
     let openGate;
     backend.gate = new Promise((resolve) => (openGate = resolve));
-    await travel({ durationS: 10 });
+    await simulateTravel({ durationS: 10 });
     backend.gate = null;
-    await dispatch(pauseSharing());
+    await dispatchAction(pauseSharing());
     openGate();
     await flushPromises();
     expect(listWriteTimesS()).toEqual(['pause']);
   });
 
   test('writes an offline pause after a restart and reconnection', async () => {
-    await dispatch(setIsOnline(false));
-    await travel({ durationS: 60 });
-    await dispatch(pauseSharing());
+    await dispatchAction(setIsOnline(false));
+    await simulateTravel({ durationS: 60 });
+    await dispatchAction(pauseSharing());
     await startProcess({ isOnline: false });
-    await dispatch(setIsOnline(true));
+    await dispatchAction(setIsOnline(true));
     expect(listWriteTimesS()).toEqual(['pause']);
   });
 
   test('retries a pause that timed out', async () => {
     backend.gate = new Promise(() => {});
-    await dispatch(pauseSharing());
+    await dispatchAction(pauseSharing());
     backend.gate = null;
     await jest.advanceTimersByTimeAsync(15_000);
     expect(listWriteTimesS()).toEqual(['pause']);
   });
 
   test('discards an offline pause when sharing is turned on again', async () => {
-    await dispatch(setIsOnline(false));
-    await dispatch(pauseSharing());
-    await dispatch(startSharing(FAMILY.id));
-    await dispatch(setIsOnline(true));
-    await travel({ durationS: 10 });
+    await dispatchAction(setIsOnline(false));
+    await dispatchAction(pauseSharing());
+    await dispatchAction(startSharing(FAMILY.id));
+    await dispatchAction(setIsOnline(true));
+    await simulateTravel({ durationS: 10 });
     expect(listWriteTimesS()).toEqual([10]);
   });
 
   test('obeys a pause from another phone', async () => {
-    await travel({ durationS: 10 });
+    await simulateTravel({ durationS: 10 });
     backend.writes.push({ position: null });
-    await travel({ durationS: 60 });
+    await simulateTravel({ durationS: 60 });
     expect(listWriteTimesS()).toEqual([10, 'pause']);
     expect(select(selectIsSharing)).toBe(false);
   });
@@ -200,24 +200,24 @@ describe('pausing', () => {
   });
 
   test('reports an offline sign-out and writes its pause at the next sign-in', async () => {
-    await dispatch(setIsOnline(false));
+    await dispatchAction(setIsOnline(false));
     await signOutHandler();
-    await dispatch(setUser(null));
+    await dispatchAction(setUser(null));
     expect(select(selectNotice).message).toMatch(/sees your last position/);
 
-    await dispatch(setIsOnline(true));
-    await dispatch(setUser(MORGAN));
+    await dispatchAction(setIsOnline(true));
+    await dispatchAction(setUser(MORGAN));
     expect(listWriteTimesS()).toEqual(['pause']);
   });
 });
 
 test('after any sequence of events, a pause is the last write', async () => {
   const events = {
-    start: () => dispatch(startSharing(FAMILY.id)),
-    pause: () => dispatch(pauseSharing()),
-    goOffline: () => dispatch(setIsOnline(false)),
-    goOnline: () => dispatch(setIsOnline(true)),
-    travel: () => travel({ durationS: 30 }),
+    start: () => dispatchAction(startSharing(FAMILY.id)),
+    pause: () => dispatchAction(pauseSharing()),
+    goOffline: () => dispatchAction(setIsOnline(false)),
+    goOnline: () => dispatchAction(setIsOnline(true)),
+    travel: () => simulateTravel({ durationS: 30 }),
     restart: () => startProcess({ isOnline: false }),
   };
   const eventNames = fc.array(fc.constantFrom(...Object.keys(events)), { maxLength: 12 });
@@ -225,7 +225,7 @@ test('after any sequence of events, a pause is the last write', async () => {
     for (const name of [...names, 'pause']) await events[name]();
     const writeCount = backend.writes.length;
     await events.goOnline();
-    await events.travel();
+    await events.simulateTravel();
     expect(listWriteTimesS().at(-1)).toBe('pause');
     expect(backend.writes.slice(writeCount).filter(({ position }) => position)).toEqual([]);
   });
@@ -260,13 +260,13 @@ describe('observing', () => {
 
   test('forgets the members and stops sending after a removal', async () => {
     backend.circleHandlers.onValue(null);
-    await travel({ durationS: 60 });
+    await simulateTravel({ durationS: 60 });
     expect(select(selectOtherMembers)).toEqual([]);
     expect(backend).toMatchObject({ writes: [], sharesHandlers: null });
   });
 
   test('ends the listeners and erases the stored circle at sign-out', async () => {
-    await dispatch(setUser(null));
+    await dispatchAction(setUser(null));
     expect(backend).toMatchObject({ circleHandlers: null, sharesHandlers: null });
     expect(await runtime.platform.keyValue.getItem('state/circle')).not.toMatch(/Jo|lat/);
   });

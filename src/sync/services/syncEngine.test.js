@@ -255,7 +255,7 @@ describe('conflicts', () => {
     return { first, second, id };
   }
 
-  async function reconnect(first, second) {
+  async function reconnectDevices(first, second) {
     await flushPromises();
     second.setIsOnline(true);
     await flushPromises();
@@ -267,7 +267,7 @@ describe('conflicts', () => {
     await first.library.deleteRecord(id);
     await second.library.updateRecord(id, { name: 'Summit' });
 
-    await reconnect(first, second);
+    await reconnectDevices(first, second);
 
     expect([...first.listRecords(), ...second.listRecords()]).toEqual([]);
     expect(await second.platform.files.listDirectory('documents/points')).toEqual([]);
@@ -278,7 +278,7 @@ describe('conflicts', () => {
     await first.library.updateRecord(id, {}, createPoints(33));
     await second.library.updateRecord(id, { name: 'Long loop' });
 
-    await reconnect(first, second);
+    await reconnectDevices(first, second);
 
     for (const device of [first, second]) {
       expect(device.getRecord(id).name).toBe('Long loop');
@@ -291,7 +291,7 @@ describe('conflicts', () => {
     const { first, second, id } = await shareRecord(TRACK_FIELDS, { clock });
     await second.library.updateRecord(id, { name: 'Summit' });
 
-    await reconnect(first, second);
+    await reconnectDevices(first, second);
 
     expect(first.getRecord(id).name).toBe('Summit');
   });
