@@ -217,7 +217,7 @@ test('after any sequence of events, a pause is the last write', async () => {
     pause: () => dispatchAction(pauseSharing()),
     goOffline: () => dispatchAction(setIsOnline(false)),
     goOnline: () => dispatchAction(setIsOnline(true)),
-    travel: () => simulateTravel({ durationS: 30 }),
+    simulateTravel: () => simulateTravel({ durationS: 30 }),
     restart: () => startProcess({ isOnline: false }),
   };
   const eventNames = fc.array(fc.constantFrom(...Object.keys(events)), { maxLength: 12 });
