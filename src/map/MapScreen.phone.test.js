@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFix, createWalk } from '../../test/helpers/fixtures.js';
+import { createFix, createWalk, ORIGIN } from '../../test/helpers/fixtures.js';
 import { pressButton } from '../../test/helpers/pressButton.js';
 import { renderApp } from '../../test/helpers/renderApp.js';
 import { getDistanceM } from '../geo/distance.js';
+import { selectMapCenter, selectVisibleBounds } from './mapSlice.js';
 
 const CAMERA = {
   center: { lat: 47.8, lon: -123.5 },
@@ -32,6 +33,34 @@ test('centres on the first fix', async () => {
   await deliverFixes(runtime, [createFix()]);
 
   expect(measureCameraOffsetM(createFix())).toBeLessThan(300);
+});
+
+test("reports the user's position as the map centre before the camera has moved", async () => {
+  const runtime = await renderApp();
+
+  await deliverFixes(runtime, [createFix()]);
+
+  expect(selectMapCenter(runtime.store.getState())).toEqual(ORIGIN);
+});
+
+test('forgets the bounds of the overview when it zooms to the first fix', async () => {
+  const runtime = await renderApp();
+  await act(async () =>
+    getMapProps().onCameraIdle({ ...CAMERA, zoom: 2, bounds: [-130, 20, -60, 55] }),
+  );
+
+  await deliverFixes(runtime, [createFix()]);
+
+  expect(selectVisibleBounds(runtime.store.getState())).toBeNull();
+});
+
+test('offers to show the position on a first launch', async () => {
+  const runtime = await renderApp({ permission: { level: 'undetermined' } });
+
+  await pressButton('Allow');
+  await deliverFixes(runtime, [createFix()]);
+
+  expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
 });
 
 test('stops following after a pan, until the user asks for their location', async () => {

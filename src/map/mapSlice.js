@@ -31,8 +31,12 @@ export const mapSlice = createSlice({
     resetBearing(state) {
       state.cameraTarget = { bearing: 0 };
     },
+    /** Updates `camera` at once, because a map that is hidden may never report the move. */
     centerOnUser(state, { payload }) {
       state.cameraTarget = payload;
+      // The bounds of a distant zoom would cover millions of tiles at the new one.
+      if (payload.zoom > state.camera.zoom) state.visibleBounds = null;
+      Object.assign(state.camera, payload);
     },
     setIsFollowingUser(state, { payload }) {
       state.isFollowingUser = payload;

@@ -39,6 +39,8 @@ export const test = baseTest.extend({
       if (showsWelcome) return phone;
       await phone.pressButton('Continue as guest');
       await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+      // Position-dependent screens need the first fix, which a changed permission can prevent.
+      if (!controls?.permissionLevel) await expect(phone.getLabel('Your position')).toBeVisible();
       if (email) await phone.signIn(email);
       return phone;
     });

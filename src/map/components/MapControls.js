@@ -4,6 +4,7 @@ import { Slot } from '../../ui/Slot.js';
 import { sizes, spacing } from '../../ui/theme.js';
 import { MapAttribution } from '../catalog/MapAttribution.js';
 import { BlockedLocationBanner } from '../location/BlockedLocationBanner.js';
+import { LocationOffer } from '../location/LocationOffer.js';
 import { CompassButton } from './CompassButton.js';
 import { LocateButton } from './LocateButton.js';
 import { ScaleBar } from './ScaleBar.js';
@@ -70,6 +71,7 @@ export function MapControls({ hasPanel, onFooterHeightChange }) {
       {!hasPanel && <Slot name="mapHeader" />}
       {!hasPanel && <ChipRow hasPanel={false} />}
       <BlockedLocationBanner />
+      <LocationOffer />
       <View
         style={styles.middle}
         onLayout={(event) => setMiddleHeight(event.nativeEvent.layout.height)}
