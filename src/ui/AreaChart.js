@@ -5,8 +5,8 @@ import { LineChart } from 'react-native-gifted-charts';
 import { AppText } from './AppText.js';
 import { colors, radii, spacing } from './theme.js';
 
-// The chart library draws its maximum this far below its top edge.
-const LIBRARY_TOP_PADDING = 10;
+// Room for the stroke above the maximum, which the library draws 1 point above `yAxisExtraHeight`.
+const TOP_PADDING = 10;
 const TOOLTIP_WIDTH = 168;
 
 const Area = memo(function Area({ values, minValue, maxValue, width, height, color }) {
@@ -27,6 +27,7 @@ const Area = memo(function Area({ values, minValue, maxValue, width, height, col
         endFillColor={color}
         startOpacity={0.38}
         endOpacity={0.02}
+        yAxisExtraHeight={TOP_PADDING + 1}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
@@ -122,7 +123,7 @@ const styles = StyleSheet.create({
   drawing: { flex: 1, pointerEvents: 'none' },
   area: {
     position: 'absolute',
-    top: -LIBRARY_TOP_PADDING,
+    top: -TOP_PADDING,
     left: 0,
     right: 0,
     bottom: 0,
