@@ -1,13 +1,13 @@
 import { object } from 'yup';
-import { firestore } from '../common/admin.js';
 import { createRefusal, defineUserFunction } from '../common/callable.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 import { circleNameSchema } from './circleSchemas.js';
 import { circles, findUserCircle, getDisplayName, NO_INVITE } from './membership.js';
 
 export const createCircle = defineUserFunction(
   object({ name: circleNameSchema }),
   ({ userId, data: { name } }) =>
-    firestore.runTransaction(async (transaction) => {
+    runContendedTransaction(async (transaction) => {
       const displayName = await getDisplayName(transaction, userId);
       if (await findUserCircle(transaction, userId)) {
         throw createRefusal('already-exists', 'inAnotherCircle', `userId ${userId} has a circle`);

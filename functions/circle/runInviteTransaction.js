@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { firestore } from '../common/admin.js';
 import { createRefusal } from '../common/callable.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 import { MAX_MEMBER_COUNT } from './circleSchemas.js';
 import { circles } from './membership.js';
 
@@ -53,7 +54,7 @@ export async function runInviteTransaction({ userId, code }, handleCircle) {
     return { reason };
   }
 
-  const { reason, result } = await firestore.runTransaction(attemptInvite, {
+  const { reason, result } = await runContendedTransaction(attemptInvite, {
     maxAttempts: MAX_TRANSACTION_ATTEMPTS,
   });
   if (reason) throw createRefusal(ERROR_CODES[reason], reason, `code ${code} refused: ${reason}`);
