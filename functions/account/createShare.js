@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { array, mixed, number, object, string } from 'yup';
-import { firestore } from '../common/admin.js';
 import { defineUserFunction } from '../common/callable.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 import { getShareRef, readOwnedRecord, RECORD_ADDRESS_FIELDS, writeShareId } from './shares.js';
 
 const FORMAT_VERSION = 1;
@@ -44,7 +44,7 @@ const getPublicPoint = ({ lat, lon, ele, segment }) =>
 
 /** Stores the published copy of a synced line. A repeated call replaces it under the same id. */
 export const createShare = defineUserFunction(requestSchema, ({ userId, data }) =>
-  firestore.runTransaction(async (transaction) => {
+  runContendedTransaction(async (transaction) => {
     const { recordId, points, ...fields } = data;
     const record = await readOwnedRecord(transaction, userId, data);
     const shareId = record.get('shareId') ?? randomBytes(SHARE_ID_BYTE_COUNT).toString('base64url');

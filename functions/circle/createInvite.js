@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { object } from 'yup';
 import { firestore } from '../common/admin.js';
 import { defineUserFunction } from '../common/callable.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 import { documentIdSchema, INVITE_LIFETIME_HOURS } from './circleSchemas.js';
 import { generateInviteCode } from './generateInviteCode.js';
 import { getMemberCircle } from './membership.js';
@@ -19,7 +20,7 @@ async function findUnusedInviteRef(transaction) {
 export const createInvite = defineUserFunction(
   object({ circleId: documentIdSchema.required() }),
   ({ userId, data: { circleId } }) =>
-    firestore.runTransaction(async (transaction) => {
+    runContendedTransaction(async (transaction) => {
       const circle = await getMemberCircle(transaction, circleId, userId);
       const inviteRef = await findUnusedInviteRef(transaction);
       const nowMs = Date.now();

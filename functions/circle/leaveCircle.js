@@ -1,13 +1,13 @@
 import { object } from 'yup';
-import { firestore } from '../common/admin.js';
 import { defineUserFunction } from '../common/callable.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 import { documentIdSchema } from './circleSchemas.js';
 import { deleteMembership, getMemberCircle } from './membership.js';
 
 export const leaveCircle = defineUserFunction(
   object({ circleId: documentIdSchema.required() }),
   ({ userId, data: { circleId } }) =>
-    firestore.runTransaction(async (transaction) => {
+    runContendedTransaction(async (transaction) => {
       deleteMembership(transaction, await getMemberCircle(transaction, circleId, userId), userId);
     }),
 );

@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { firestore } from '../common/admin.js';
 import { createRefusal, defineUserFunction } from '../common/callable.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 import { documentIdSchema } from './circleSchemas.js';
 import { deleteMembership, getOwnedCircle, NO_INVITE } from './membership.js';
 
@@ -8,7 +8,7 @@ import { deleteMembership, getOwnedCircle, NO_INVITE } from './membership.js';
 export const removeMember = defineUserFunction(
   object({ circleId: documentIdSchema.required(), memberId: documentIdSchema.required() }),
   ({ userId, data: { circleId, memberId } }) =>
-    firestore.runTransaction(async (transaction) => {
+    runContendedTransaction(async (transaction) => {
       const circle = await getOwnedCircle(transaction, circleId, userId);
       if (memberId === userId || !circle.get('memberIds').includes(memberId)) {
         throw createRefusal(

@@ -1,5 +1,6 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { firestore } from '../common/admin.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 
 const HIDING_REPORT_COUNT = 3;
 const MAX_COUNTED_REPORT_COUNT = 100;
@@ -22,5 +23,5 @@ async function countReports(transaction, postId) {
 export const hideReportedPost = onDocumentCreated(
   { document: 'reports/{reportId}', retry: true },
   (event) =>
-    firestore.runTransaction((transaction) => countReports(transaction, event.data.get('postId'))),
+    runContendedTransaction((transaction) => countReports(transaction, event.data.get('postId'))),
 );

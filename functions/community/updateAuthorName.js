@@ -1,5 +1,6 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { firestore } from '../common/admin.js';
+import { runContendedTransaction } from '../common/runContendedTransaction.js';
 import { visitPostPages } from './postData.js';
 
 /** Reads the current profile instead of the event's, because events can arrive out of order. */
@@ -16,7 +17,7 @@ export const updateAuthorName = onDocumentUpdated(
   async ({ params: { userId }, data: { before, after } }) => {
     if (before.get('displayName') === after.get('displayName')) return;
     await visitPostPages(userId, (postReferences) =>
-      firestore.runTransaction((transaction) =>
+      runContendedTransaction((transaction) =>
         copyDisplayName(transaction, userId, postReferences),
       ),
     );
