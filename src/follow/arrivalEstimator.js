@@ -1,10 +1,9 @@
 import { findEdge, getCumulativeDistancesM, getDistanceM } from '../geo/distance.js';
+import { MIN_MOVING_SPEED_MPS } from '../geo/duration.js';
 import { getCumulativeGainsM } from '../geo/gain.js';
 import { estimateDurationS } from '../routes/travelTime.js';
 
 const SAMPLE_DISTANCE_M = 50;
-// A slower sample includes a rest.
-const MIN_MOVING_SPEED_MPS = 0.25;
 // A sample whose progress exceeds its displacement by this factor skipped part of the line.
 const MAX_DETOUR_RATIO = 3;
 const INITIAL_WEIGHT_S = 240;

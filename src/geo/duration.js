@@ -1,6 +1,7 @@
 import { getDistanceM } from './distance.js';
 
-const MIN_MOVING_SPEED_MPS = 0.25;
+/** A slower step includes a rest. */
+export const MIN_MOVING_SPEED_MPS = 0.25;
 
 /** Sums the time between consecutive points of a segment for which `isCounted` is true. */
 function sumStepDurationsS(points, isCounted) {

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { selectIsForeground } from '../../core/deviceSlice.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
+import { useIsScreenVisible } from '../../ui/useIsScreenVisible.js';
 import { selectHeading, selectLocationProblem, setHeading } from '../location/locationSlice.js';
 
 const MIN_HEADING_CHANGE_DEGREES = 4;
@@ -10,12 +9,11 @@ const MIN_HEADING_CHANGE_DEGREES = 4;
 /** Keeps the position and the compass heading current while the screen is visible. */
 export function useLivePosition() {
   const { location, platform, store } = useRuntime();
-  const isFocused = useIsFocused();
-  const isForeground = useSelector(selectIsForeground);
+  const isVisible = useIsScreenVisible();
   const hasPermission = useSelector((state) =>
     [null, 'approximate'].includes(selectLocationProblem(state)),
   );
-  const isNeeded = isFocused && isForeground && hasPermission;
+  const isNeeded = isVisible && hasPermission;
 
   useEffect(() => {
     if (!isNeeded) return undefined;

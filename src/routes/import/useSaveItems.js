@@ -2,20 +2,11 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { showNotice } from '../../core/noticeSlice.js';
 import { waitForNextTask } from '../../core/waitForNextTask.js';
-import { formatList } from '../../ui/formatList.js';
-import { formatCount } from '../../ui/formatUnits.js';
+import { describeRecords } from '../../sync/describeRecords.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { saveImportedItem } from './saveImportedItem.js';
 
 /** Returns text such as "2 tracks, 1 route and 14 waypoints". */
-function describeRecords(records) {
-  const phrases = ['track', 'route', 'waypoint'].flatMap((kind) => {
-    const count = records.filter((record) => record.kind === kind).length;
-    return count > 0 ? formatCount(count, kind) : [];
-  });
-  return formatList(phrases);
-}
-
 /**
  * Saves lines and waypoints one at a time. `saveStep` is null or an ImportSheet step. After a failed
  * write, `retrySave` resumes at the item that failed; `stopSave` keeps what is already saved.
