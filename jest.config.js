@@ -60,6 +60,7 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'firebase',
+      setupFiles: ['<rootDir>/test/helpers/setUpFirebaseTests.js'],
       testMatch: ['<rootDir>/test/{rules,functions,integration}/**/*.test.js'],
     },
   ],

@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, initializeFirestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteEmulator,
+  getFirestore as getLiteFirestore,
+} from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
 const CALL_TIMEOUT_MS = 30_000;
@@ -19,6 +23,7 @@ export function createFirebase({ options, functionsUrl, persistence, emulators, 
   const { host, ports } = emulators;
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, ports.firestore);
+  connectLiteEmulator(getLiteFirestore(app), host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
   const emulatorUrl = `http://${host}:${ports.functions}/${options.projectId}/${functions.region}`;
   return { app, auth, firestore, functions, functionsUrl: emulatorUrl };

@@ -2,7 +2,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 /**
  * Restarts the streams of `firestore` when `network` comes back. On React Native the SDK receives
- * no connectivity events, so it would reject server reads until its backoff of up to 90 s ends.
+ * no connectivity events, so its listeners would stay stale until a backoff of up to 90 s ends.
  * Call this before createRuntime, so that the restart precedes the features' first requests.
  */
 export function registerFirestoreReconnection(firestore, network) {

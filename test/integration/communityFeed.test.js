@@ -1,4 +1,4 @@
-import { getDocsFromServer } from 'firebase/firestore';
+import { getDocs } from 'firebase/firestore/lite';
 import {
   selectFeedStatus,
   selectHasNextPage,
@@ -13,9 +13,9 @@ import { createPoints, START_MS } from '../helpers/fixtures.js';
 import { storePosts } from '../helpers/postFixtures.js';
 import { createRandom } from '../helpers/random.js';
 
-jest.mock('firebase/firestore', () => {
-  const sdk = jest.requireActual('firebase/firestore');
-  return { ...sdk, getDocsFromServer: jest.fn(sdk.getDocsFromServer) };
+jest.mock('firebase/firestore/lite', () => {
+  const sdk = jest.requireActual('firebase/firestore/lite');
+  return { ...sdk, getDocs: jest.fn(sdk.getDocs) };
 });
 
 // The emulator has no indexes and scans every post once per cell, so its duration is not asserted.
@@ -58,9 +58,9 @@ function openFeed(center, ...actions) {
 const listPostIds = (runtime) => runtime.select(selectVisiblePosts).map(({ id }) => id);
 
 async function countReads(loadPage) {
-  getDocsFromServer.mockClear();
+  getDocs.mockClear();
   await loadPage();
-  const snapshots = await Promise.all(getDocsFromServer.mock.results.map(({ value }) => value));
+  const snapshots = await Promise.all(getDocs.mock.results.map(({ value }) => value));
   return snapshots.reduce((sum, { size }) => sum + size, 0);
 }
 

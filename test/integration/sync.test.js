@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { setLogLevel } from 'firebase/firestore';
+import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import { createFirestoreRemote } from '../../src/sync/services/firestoreRemote.js';
 import { selectRefusedRecords, selectSyncResult } from '../../src/sync/syncSlice.js';
 import { createAccount, getAdminFirestore } from '../helpers/emulatorAdmin.js';
@@ -74,6 +74,18 @@ test('delivers every field of each kind to a device in the foreground', async ()
   for (const { revision, ...record } of records) {
     expect(second.getRecord(record.id)).toMatchObject({ ...record, syncState: 'synced' });
   }
+});
+
+test('downloads a track while the listener stream is disconnected', async () => {
+  const account = await createAccount();
+  const first = await startEmulatorDevice(account);
+  const second = await startEmulatorDevice(account);
+  await disableNetwork(second.firebase.firestore);
+
+  const { id } = await saveAndSync(first, TRACK_FIELDS, createPoints(10));
+  await second.sync.requestSync();
+
+  expect(second.getRecord(id)).toMatchObject({ pointCount: 10, syncState: 'synced' });
 });
 
 test('lists only the changes after a cursor, also when timestamps are equal', async () => {

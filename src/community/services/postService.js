@@ -1,9 +1,9 @@
-import { doc, getDocFromServer, onSnapshot, serverTimestamp } from 'firebase/firestore';
+import { doc, onSnapshot, serverTimestamp } from 'firebase/firestore';
 import { lru } from 'tiny-lru';
 import { selectOnlineUserId, selectUserId } from '../../account/accountSlice.js';
 import { observeSignOut } from '../../account/observeSignOut.js';
 import { ConnectionError } from '../../core/ConnectionError.js';
-import { awaitResponse, commitTransaction } from '../../core/firestoreRequests.js';
+import { commitTransaction, fetchDocument } from '../../core/firestoreRequests.js';
 import { closeSheet } from '../../map/mapSlice.js';
 import {
   addReportId,
@@ -41,11 +41,7 @@ export function createPostService({ store, firebase, account, platform: { clock 
     const cacheKey = `${selectUserId(store.getState())}/${path}`;
     if (attachmentCache.has(cacheKey)) return attachmentCache.get(cacheKey);
     requireOnlineUserId();
-    const snapshot = await awaitResponse(
-      getDocFromServer(doc(firebase.firestore, path)),
-      DOWNLOAD_TIMEOUT_MS,
-    );
-    if (!snapshot.exists()) throw new Error(`path ${path} does not exist`);
+    const snapshot = await fetchDocument(firebase.firestore, path, DOWNLOAD_TIMEOUT_MS);
     const attachment = parseSnapshot(snapshot);
     attachmentCache.set(cacheKey, attachment);
     return attachment;

@@ -1,15 +1,5 @@
-import {
-  collection,
-  documentId,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
-import { awaitResponse } from '../../core/firestoreRequests.js';
+import { documentId, limit, orderBy, startAfter, Timestamp, where } from 'firebase/firestore/lite';
+import { queryDocuments } from '../../core/firestoreRequests.js';
 import { matchesCriteria } from '../feedFilter.js';
 import { listCoveringCells } from '../geohashCells.js';
 import { parsePost } from './postDocuments.js';
@@ -19,7 +9,7 @@ const MAX_QUERY_COUNT = 4;
 const MIN_PAGE_SIZE = 8;
 const QUERY_TIMEOUT_MS = 20_000;
 
-function createQuery(firestore, { authorId, type, radiusM }, center, cursor) {
+function createQuery({ authorId, type, radiusM }, center, cursor) {
   const constraints = [
     authorId === null ? where('hidden', '==', false) : where('authorId', '==', authorId),
     type && where('type', '==', type),
@@ -29,7 +19,7 @@ function createQuery(firestore, { authorId, type, radiusM }, center, cursor) {
     cursor && startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.postId),
     limit(QUERY_LIMIT),
   ];
-  return query(collection(firestore, 'posts'), ...constraints.filter(Boolean));
+  return { collectionName: 'posts', constraints: constraints.filter(Boolean) };
 }
 
 function createCursor(snapshot) {
@@ -44,14 +34,12 @@ function createCursor(snapshot) {
 export async function readFeedPage(firestore, { criteria, center, cursor = null }) {
   const page = { posts: [], cursor };
   for (let queryIndex = 0; queryIndex < MAX_QUERY_COUNT; queryIndex += 1) {
-    const { docs } = await awaitResponse(
-      getDocsFromServer(createQuery(firestore, criteria, center, page.cursor)),
-      QUERY_TIMEOUT_MS,
-    );
+    const pageQuery = createQuery(criteria, center, page.cursor);
+    const snapshots = await queryDocuments(firestore, pageQuery, QUERY_TIMEOUT_MS);
     page.posts.push(
-      ...docs.map(parsePost).filter((post) => matchesCriteria(post, criteria, center)),
+      ...snapshots.map(parsePost).filter((post) => matchesCriteria(post, criteria, center)),
     );
-    page.cursor = docs.length === QUERY_LIMIT ? createCursor(docs.at(-1)) : null;
+    page.cursor = snapshots.length === QUERY_LIMIT ? createCursor(snapshots.at(-1)) : null;
     if (page.cursor === null || page.posts.length >= MIN_PAGE_SIZE) break;
   }
   return page;

@@ -1,19 +1,13 @@
+import { doc, onSnapshot, serverTimestamp } from 'firebase/firestore';
 import {
-  collection,
-  doc,
   documentId,
-  getDocFromServer,
-  getDocsFromServer,
   limit as limitTo,
-  onSnapshot,
   orderBy,
-  query,
-  serverTimestamp,
   startAfter,
   Timestamp,
   where,
-} from 'firebase/firestore';
-import { awaitResponse, commitTransaction } from '../../core/firestoreRequests.js';
+} from 'firebase/firestore/lite';
+import { commitTransaction, fetchDocument, queryDocuments } from '../../core/firestoreRequests.js';
 import { createRecordDocument, getCollectionName, parseRecordDocument } from '../recordDocument.js';
 import { getLineVersion } from '../recordMerge.js';
 
@@ -83,18 +77,13 @@ export function createFirestoreRemote(firestore) {
       }),
 
     async readChunk(record, index) {
-      const snapshot = await awaitResponse(
-        getDocFromServer(getChunkRef(record, index)),
-        REQUEST_TIMEOUT_MS,
-      );
-      if (!snapshot.exists()) throw new Error(`${snapshot.ref.path} does not exist`);
-      return snapshot.data();
+      const { path } = getChunkRef(record, index);
+      return (await fetchDocument(firestore, path, REQUEST_TIMEOUT_MS)).data();
     },
 
     /** Lists `{ record, cursor }` after `cursor`. `record` is null for an unknown format. */
     async listChanges({ ownerId, kind, cursor, limit }) {
-      const changesQuery = query(
-        collection(firestore, getCollectionName(kind)),
+      const constraints = [
         where('ownerId', '==', ownerId),
         orderBy('updatedAt'),
         orderBy(documentId()),
@@ -102,9 +91,10 @@ export function createFirestoreRemote(firestore) {
           ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)]
           : []),
         limitTo(limit),
-      );
-      const { docs } = await awaitResponse(getDocsFromServer(changesQuery), REQUEST_TIMEOUT_MS);
-      return docs.map((snapshot) => describeChange(kind, snapshot));
+      ];
+      const changesQuery = { collectionName: getCollectionName(kind), constraints };
+      const snapshots = await queryDocuments(firestore, changesQuery, REQUEST_TIMEOUT_MS);
+      return snapshots.map((snapshot) => describeChange(kind, snapshot));
     },
 
     /** Calls `listener` after each commit, and whenever the SDK regains its connection. */
