@@ -4,6 +4,7 @@ import { connectFirestoreEmulator, initializeFirestore } from 'firebase/firestor
 import {
   connectFirestoreEmulator as connectLiteEmulator,
   getFirestore as getLiteFirestore,
+  setLogLevel as setLiteLogLevel,
 } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
@@ -17,6 +18,9 @@ export function createFirebase({ options, functionsUrl, persistence, emulators, 
   const app = initializeApp(options, appName);
   const auth = initializeAuth(app, { persistence });
   const firestore = initializeFirestore(app, { ignoreUndefinedProperties: true });
+  // The Lite client logs a lost connection as an error, with the query and its location cells.
+  // Each failure is also a rejection, which its caller reports.
+  setLiteLogLevel('silent');
   const functions = getFunctions(app);
   if (!emulators) return { app, auth, firestore, functions, functionsUrl };
 
