@@ -20,9 +20,9 @@ export const EMPTY_ENTRY = {
  */
 export function createCachedResource(
   { store, platform: { clock, files } },
-  { directory, maxFileCount, maxAgeMs, fetchValue },
+  { directory, maxFileCount, findEvictionIndex, maxAgeMs, fetchValue },
 ) {
-  const entryFiles = createEntryFiles({ files, directory, maxFileCount });
+  const entryFiles = createEntryFiles({ files, directory, maxFileCount, findEvictionIndex });
   const entries = lru(MAX_MEMORY_ENTRY_COUNT);
   const fetchesByKey = new Map();
   const listeners = new Set();

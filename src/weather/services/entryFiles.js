@@ -5,10 +5,10 @@ const FORMAT_VERSION = 1;
 const FILE_NAME_PATTERN = /^(.+)@(\d+)\.json$/;
 
 /**
- * Keeps the `maxFileCount` most recently written values in `directory`. A file is named
- * `<key>@<updatedAtMs>.json`, so the directory listing is the index.
+ * Keeps at most `maxFileCount` values in `directory`. A file is named `<key>@<updatedAtMs>.json`,
+ * so the directory listing is the index. `findEvictionIndex(index)` selects the item to delete.
  */
-export function createEntryFiles({ files, directory, maxFileCount }) {
+export function createEntryFiles({ files, directory, maxFileCount, findEvictionIndex = () => 0 }) {
   const enqueueTask = pLimit(1);
   // `{ key, updatedAtMs }`, oldest first; null until the directory has been listed.
   let index = null;
@@ -36,7 +36,8 @@ export function createEntryFiles({ files, directory, maxFileCount }) {
     const item = { key, updatedAtMs };
     await files.writeFile(getPath(item), serializeVersioned(FORMAT_VERSION, value));
     const previousPaths = index.map(getPath);
-    index = [...index.filter((other) => other.key !== key), item].slice(-maxFileCount);
+    index = [...index.filter((other) => other.key !== key), item];
+    while (index.length > maxFileCount) index.splice(findEvictionIndex(index), 1);
     const keptPaths = new Set(index.map(getPath));
     for (const path of previousPaths) {
       if (!keptPaths.has(path)) await files.deleteFile(path);

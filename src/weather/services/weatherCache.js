@@ -2,6 +2,7 @@ import { parsePositionKey } from '../forecast.js';
 import { getRoadTileBounds } from '../roadTiles.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../zonedTime.js';
 import { createCachedResource } from './cachedResource.js';
+import { findPositionEvictionIndex } from './positionEviction.js';
 
 /** Returns one cached resource per kind of data; it is null when its service is not configured. */
 export function createWeatherCache(runtime) {
@@ -11,6 +12,7 @@ export function createWeatherCache(runtime) {
   const forecasts = createResource(weather, {
     directory: 'documents/weather/forecasts',
     maxFileCount: 100,
+    findEvictionIndex: findPositionEvictionIndex,
     maxAgeMs: 30 * MINUTE_MS,
     fetchValue: (positionKey) => weather.getForecast(parsePositionKey(positionKey)),
   });
@@ -20,6 +22,7 @@ export function createWeatherCache(runtime) {
     alerts: createResource(weather, {
       directory: 'documents/weather/alerts',
       maxFileCount: 100,
+      findEvictionIndex: findPositionEvictionIndex,
       maxAgeMs: 5 * MINUTE_MS,
       fetchValue: (positionKey) => weather.getAlerts(parsePositionKey(positionKey)),
     }),
