@@ -1,8 +1,7 @@
 import { closeSheet, moveCamera, openSheet } from '../mapSlice.js';
+import { openWaypoint } from '../waypoints/openWaypoint.js';
 import { describePlaceKind } from './placeKinds.js';
 import { addRecentPlace } from './searchSlice.js';
-
-const WAYPOINT_ZOOM = 14;
 
 export function openPlace({ store: { dispatch } }, place) {
   const { lat, lon, bounds, kind } = place;
@@ -14,13 +13,12 @@ export function openPlace({ store: { dispatch } }, place) {
   dispatch(openSheet({ name: 'place', params: { place } }));
 }
 
-export function openRecord({ store: { dispatch }, navigator }, { id, kind, lat, lon, bounds }) {
-  dispatch(closeSheet('search'));
-  if (kind === 'waypoint') {
-    dispatch(moveCamera({ center: { lat, lon }, zoom: WAYPOINT_ZOOM }));
-    dispatch(openSheet({ name: 'waypoint', params: { waypointId: id } }));
+export function openRecordResult(runtime, record) {
+  runtime.store.dispatch(closeSheet('search'));
+  if (record.kind === 'waypoint') {
+    openWaypoint(runtime, record);
   } else {
-    dispatch(moveCamera({ bounds }));
-    navigator.openScreen('TrackDetail', { recordId: id });
+    runtime.store.dispatch(moveCamera({ bounds: record.bounds }));
+    runtime.navigator.openScreen('TrackDetail', { recordId: record.id });
   }
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showOnMap } from '../../map/showOnMap.js';
+import { openWaypoint } from '../../map/waypoints/openWaypoint.js';
 import { AppText } from '../../ui/AppText.js';
 import { Card } from '../../ui/Card.js';
 import { formatDate } from '../../ui/formatTime.js';
@@ -14,17 +15,13 @@ import { useUnits } from '../../ui/useUnits.js';
 import { formatRecordSummary, getRecordType } from '../describeRecord.js';
 import { SyncBadge } from './SyncBadge.js';
 
-const WAYPOINT_ZOOM = 14;
-
-function openRecord(runtime, { id, kind, lat, lon }) {
-  if (kind !== 'waypoint') {
-    runtime.navigator.openScreen('TrackDetail', { recordId: id });
-    return;
+function openRecord(runtime, record) {
+  if (record.kind === 'waypoint') {
+    showOnMap(runtime);
+    openWaypoint(runtime, record);
+  } else {
+    runtime.navigator.openScreen('TrackDetail', { recordId: record.id });
   }
-  showOnMap(runtime, {
-    target: { center: { lat, lon }, zoom: WAYPOINT_ZOOM },
-    sheet: { name: 'waypoint', params: { waypointId: id } },
-  });
 }
 
 function Thumbnail({ record: { kind, preview } }) {

@@ -8,7 +8,7 @@ import { ListRow } from '../../../ui/ListRow.js';
 import { useRuntime } from '../../../ui/runtimeContext.js';
 import { colors, radii } from '../../../ui/theme.js';
 import { useUnits } from '../../../ui/useUnits.js';
-import { openPlace, openRecord } from '../openSearchResult.js';
+import { openPlace, openRecordResult } from '../openSearchResult.js';
 import { describePlaceKind, formatPlaceSubtitle } from '../placeKinds.js';
 
 const RECORD_COLORS = {
@@ -64,7 +64,7 @@ export function RecordRow({ record, origin }) {
       title={record.name}
       subtitle={isLine ? `${label} · ${formatDistance(record.distanceM, units)} long` : label}
       distanceM={getDistanceM(origin, getRecordPosition(record))}
-      onPress={() => openRecord(runtime, record)}
+      onPress={() => openRecordResult(runtime, record)}
     />
   );
 }
