@@ -56,6 +56,15 @@ test('turns off the avatars on the main map', async () => {
   expect(countMapMarkers('Jo on the map')).toBe(0);
 });
 
+test('draws members at one position as one marker', async () => {
+  const { store } = await renderCircle();
+  const sharesByUserId = { jo: createShare(), sam: createShare() };
+
+  await act(async () => store.dispatch(receiveShares({ sharesByUserId, nowMs: START_MS })));
+
+  expect(countMapMarkers('Jo and Sam on the map')).toBe(1);
+});
+
 test('disables the circle and links to settings when location is refused', async () => {
   await renderCircle({ permission: { level: 'denied' } });
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();

@@ -68,6 +68,24 @@ test('circle', async ({ launchPhone }) => {
   await expect(phone.getButton('Create a circle')).toBeDisabled();
 });
 
+test('circle at one position', async ({ launchPhone }) => {
+  const names = ['Morgan', LONG_NAME, 'Jo', 'Sam', 'Robin'];
+  const accounts = await Promise.all(names.map((name) => createAccount(name)));
+  const { circleId } = await seedCircle(accounts);
+  const phone = await launchPhone(accounts[0]);
+  await expect(phone.getLabel('Your position')).toBeAttached();
+  const { lat, lon } = await phone.page.evaluate(
+    () => window.devControls.runtime.store.getState().location.position,
+  );
+  for (const { uid } of accounts.slice(1))
+    await seedShare(circleId, uid, { position: { lat, lon } });
+  await expect(phone.getButton(/Robin on the map$/)).toBeVisible();
+  await phone.saveScreenshot('circle-group-main-map');
+  await phone.pressButton(/Robin on the map$/);
+  await expect(phone.getLabel(/^You, .* on the map$/)).toBeVisible();
+  await phone.saveScreenshot('circle-group');
+});
+
 test('circle entry', async ({ launchPhone }) => {
   const { code } = await seedCircle([await createAccount('Jo'), await createAccount('Sam')]);
   const phone = await launchPhone();

@@ -1,16 +1,17 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { getBounds, padBounds } from '../../geo/bounds.js';
 import { MapPreview } from '../../map/components/MapPreview.js';
 import { selectPosition } from '../../map/location/locationSlice.js';
-import { Avatar } from '../../ui/Avatar.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
-import { colors, sizes, spacing } from '../../ui/theme.js';
+import { sizes, spacing } from '../../ui/theme.js';
+import { useNow } from '../../ui/useNow.js';
 import { selectCircle, selectCircleUserId, selectOtherMembers } from '../circleSlice.js';
 import { AvatarMarker } from '../layers/AvatarMarker.js';
-import { MemberMarkers } from '../layers/MemberMarkers.js';
+import { groupMembers } from '../memberGroups.js';
+import { AGE_REFRESH_INTERVAL_MS } from '../members.js';
 import { showMembersOnMap } from '../showMembersOnMap.js';
 
 const BOUNDS_PADDING_M = 250;
@@ -27,15 +28,19 @@ function selectCircleBounds(state) {
   return [roundDown(west), roundDown(south), roundUp(east), roundUp(north)];
 }
 
-function OwnMarker() {
-  const position = useSelector(selectPosition);
-  const name = useSelector((state) => selectCircle(state)?.memberNames[selectCircleUserId(state)]);
-  if (!position || !name) return null;
-  return (
-    <AvatarMarker position={position} label="You">
-      <Avatar name={name} color={colors.primary} size={38} />
-    </AvatarMarker>
-  );
+/** The user and the other members. A marker of one other member opens that member. */
+function CircleMarkers({ zoom }) {
+  const { navigator } = useRuntime();
+  const nowMs = useNow(AGE_REFRESH_INTERVAL_MS);
+  const userId = useSelector(selectCircleUserId);
+  const name = useSelector((state) => selectCircle(state)?.memberNames[userId] ?? '');
+  const currentUser = { userId, name, position: useSelector(selectPosition), isCurrentUser: true };
+  return groupMembers([currentUser, ...useSelector(selectOtherMembers)], zoom).map((members) => {
+    const [member] = members;
+    const openMember = () => navigator.openScreen('Member', { userId: member.userId });
+    const onPress = members.length === 1 && !member.isCurrentUser ? openMember : undefined;
+    return <AvatarMarker key={member.userId} members={members} nowMs={nowMs} onPress={onPress} />;
+  });
 }
 
 /** A map that fits the user and every member who has a position. */
@@ -43,11 +48,16 @@ export function CircleMap() {
   const runtime = useRuntime();
   const bounds = useSelector(selectCircleBounds, shallowEqual);
   const target = useMemo(() => bounds && { bounds }, [bounds]);
+  const [zoom, setZoom] = useState(null);
   return (
     <View>
-      <MapPreview height={220} bottomPadding={spacing.xl} target={target}>
-        <OwnMarker />
-        <MemberMarkers />
+      <MapPreview
+        height={220}
+        bottomPadding={spacing.xl}
+        target={target}
+        onCameraIdle={(camera) => setZoom(camera.zoom)}
+      >
+        {zoom !== null && <CircleMarkers zoom={zoom} />}
       </MapPreview>
       {target && (
         <IconButton

@@ -3,9 +3,13 @@ import { colors } from '../../ui/theme.js';
 import { isMemberStale } from '../members.js';
 
 /** Colours follow the joining order, so that the members of a small circle never share one. */
-export function MemberAvatar({ member, nowMs, size }) {
-  const color = isMemberStale(member, nowMs)
+function getMemberColor(member, nowMs) {
+  if (member.isCurrentUser) return colors.primary;
+  return isMemberStale(member, nowMs)
     ? colors.inactive
     : colors.avatars[member.colorIndex % colors.avatars.length];
-  return <Avatar name={member.name} color={color} size={size} />;
+}
+
+export function MemberAvatar({ member, nowMs, size }) {
+  return <Avatar name={member.name} color={getMemberColor(member, nowMs)} size={size} />;
 }

@@ -24,7 +24,6 @@ import { usePositionDemand } from '../hooks/usePositionDemand.js';
 import { AvatarMarker } from '../layers/AvatarMarker.js';
 import { isMemberStale } from '../members.js';
 import { showMembersOnMap } from '../showMembersOnMap.js';
-import { MemberAvatar } from './MemberAvatar.js';
 
 const MEMBER_ZOOM = 13;
 const MAP_HEIGHT_RATIO = 0.32;
@@ -60,16 +59,14 @@ export function MemberPosition({ member, nowMs }) {
   const runtime = useRuntime();
   const units = useUnits();
   const frame = useSafeAreaFrame();
-  const { name, position, seenAtMs } = member;
+  const { position, seenAtMs } = member;
   const { lat, lon } = position;
   const target = useMemo(() => ({ center: { lat, lon }, zoom: MEMBER_ZOOM }), [lat, lon]);
   usePositionDemand();
   return (
     <>
       <MapPreview height={Math.round(frame.height * MAP_HEIGHT_RATIO)} target={target}>
-        <AvatarMarker position={position} label={name}>
-          <MemberAvatar member={member} nowMs={nowMs} size={44} />
-        </AvatarMarker>
+        <AvatarMarker members={[member]} nowMs={nowMs} avatarSize={44} />
       </MapPreview>
       <MemberStats member={member} />
       <ListCard>
