@@ -8,6 +8,7 @@ import { offsetPosition } from '../geo/distance.js';
 import { createLinePreview } from '../geo/linePreview.js';
 import { setCamera } from '../map/mapSlice.js';
 import { communityFeature } from './communityFeature.js';
+import { createDraftStorage } from './services/draftStorage.js';
 import { createFeedController } from './services/feedController.js';
 import { readFeedPage } from './services/readFeedPage.js';
 
@@ -35,6 +36,7 @@ const CARD_LABEL = 'Ridge. Route, by Jo, 2 h ago, 3.1 km away';
 async function renderCommunity(posts = {}) {
   const createControllers = (runtime) => ({
     feed: createFeedController({ ...runtime, firebase: {} }),
+    postDrafts: createDraftStorage(runtime),
     posts,
   });
   const runtime = await renderApp({
@@ -131,6 +133,55 @@ test('shows upload progress, and retries a failure with the same post id and dra
   const [[{ postId, draft }], [retry]] = savePost.mock.calls;
   expect(draft).toMatchObject({ title: 'Ice', location: ORIGIN, photos: [expect.any(Object)] });
   expect(retry).toMatchObject({ postId, draft });
+});
+
+describe('a typed post', () => {
+  async function renderTypedPost(posts) {
+    const runtime = await renderCommunity(posts);
+    await pressButton('Post');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Ice');
+    await pressButton('Use map centre');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    return runtime;
+  }
+
+  test('is stored without being sent', async () => {
+    const { postDrafts } = await renderTypedPost();
+
+    expect(await postDrafts.findDraft()).toMatchObject({ draft: { title: 'Ice' } });
+  });
+
+  test('is deleted from storage when it is discarded', async () => {
+    const { postDrafts } = await renderTypedPost();
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await postDrafts.findDraft()).toBeUndefined();
+  });
+
+  test('stays stored when the form closes during the request', async () => {
+    const { postDrafts } = await renderTypedPost({ savePost: () => new Promise(() => {}) });
+
+    await pressButton('Publish');
+    await pressButton('Back');
+    await pressButton('Leave');
+
+    expect(await postDrafts.findDraft()).toMatchObject({ draft: { title: 'Ice' } });
+  });
+
+  test('is deleted from storage when the request succeeds after the form closed', async () => {
+    let resolveSave;
+    const savePost = () => new Promise((resolve) => (resolveSave = resolve));
+    const { postDrafts } = await renderTypedPost({ savePost });
+    await pressButton('Publish');
+    await pressButton('Back');
+    await pressButton('Leave');
+
+    await act(async () => resolveSave());
+
+    expect(await postDrafts.findDraft()).toBeUndefined();
+  });
 });
 
 test('explains that a short track has nothing left, until its ends are shown', async () => {

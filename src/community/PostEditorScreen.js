@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { selectRecord } from '../tracks/librarySlice.js';
 import { ErrorState } from '../ui/EmptyState.js';
 import { useRuntime } from '../ui/runtimeContext.js';
 import { Screen } from '../ui/Screen.js';
@@ -7,33 +6,17 @@ import { Skeleton } from '../ui/Skeleton.js';
 import { useAsyncValue } from '../ui/useAsyncValue.js';
 import { PostForm } from './components/PostForm.js';
 import { SignedInGate } from './components/SignedInGate.js';
-import { createDraftLine, createEditDraft, createRecordDraft, EMPTY_DRAFT } from './postDraft.js';
-
-async function loadDraft({ library, platform, posts, store }, { recordId, editedPost }) {
-  if (editedPost) {
-    const { id, photoUrls, trackId } = editedPost;
-    const [photos, points] = await Promise.all([
-      Promise.all(photoUrls.map(posts.readPhoto)),
-      trackId && posts.readLine(id, trackId),
-    ]);
-    return createEditDraft(editedPost, photos, points);
-  }
-  // A guest's track is not visible to the account that signed in unless it was moved there.
-  const record = selectRecord(store.getState(), recordId);
-  if (!record) return EMPTY_DRAFT;
-  const points = await library.readPoints(record);
-  return createRecordDraft(createDraftLine({ id: platform.createId(), record, points }));
-}
+import { loadPostForm } from './services/loadPostForm.js';
 
 function PostEditor({ title, recordId, editedPost }) {
   const runtime = useRuntime();
   const { value, error, retryLoad } = useAsyncValue(
     useCallback(
-      () => loadDraft(runtime, { recordId, editedPost }),
+      () => loadPostForm(runtime, { recordId, editedPost }),
       [runtime, recordId, editedPost],
     ),
   );
-  if (value) return <PostForm title={title} initialDraft={value} editedPost={editedPost} />;
+  if (value) return <PostForm title={title} editedPost={editedPost} {...value} />;
   const failureMessage = editedPost
     ? 'The post’s photos or line could not be loaded. Check your connection.'
     : 'The line could not be read from this phone.';

@@ -6,6 +6,7 @@ import { OpenPostLayers } from './layers/PostLayers.js';
 import { PhotoViewerScreen } from './PhotoViewerScreen.js';
 import { PostDetailScreen } from './PostDetailScreen.js';
 import { PostEditorScreen } from './PostEditorScreen.js';
+import { createDraftStorage } from './services/draftStorage.js';
 import { createFeedController } from './services/feedController.js';
 import { createPostService } from './services/postService.js';
 
@@ -14,6 +15,7 @@ export const communityFeature = {
   persistedState: [{ slice: communitySlice, formatVersion: 1, fields: ['radiusId', 'reportIds'] }],
   createControllers: (runtime) => ({
     feed: createFeedController(runtime),
+    postDrafts: createDraftStorage(runtime),
     posts: createPostService(runtime),
   }),
   screens: {

@@ -91,3 +91,29 @@ test('a draft survives a failed send, and its photo is stored without metadata',
   const [photo] = await queryOwnDocuments('photos', author);
   expect(photo.get('jpeg').includes(METADATA_TEXT)).toBe(false);
 });
+
+test('a draft that failed offline is published after a process restart', async ({
+  launchPhone,
+}) => {
+  const author = await createAccount();
+  const phone = await launchPhone({ email: author.email });
+  await phone.openTab('Community');
+  await phone.pressButton('Post');
+  await phone.getLabel('Title').fill('Bridge is out');
+  await addPhotos(phone, [getSeedPhotoPath('mica-lake')]);
+  await expect(phone.getButton('Remove photo 1')).toBeVisible();
+  await pressLocationMap(phone);
+  await phone.setControls({ isOffline: true });
+  await phone.pressButton('Publish');
+  await expect(phone.getText('Not sent')).toBeVisible();
+  await phone.setControls({ isOffline: false });
+
+  await phone.restartProcess();
+  await phone.openTab('Community');
+  await phone.pressButton('Post');
+  await phone.pressButton('Publish');
+
+  await expect(phone.getButton('Open photo 1 of 1')).toBeVisible();
+  const posts = await queryOwnDocuments('posts', author);
+  expect(posts.map((post) => post.get('title'))).toEqual(['Bridge is out']);
+});

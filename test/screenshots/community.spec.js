@@ -87,6 +87,10 @@ test('community form', async ({ launchPhone }) => {
   await phone.pressButton('Publish');
   await save('form-failed');
   await phone.setControls({ isOffline: false });
+  await phone.restartProcess();
+  await phone.openTab('Community');
+  await phone.pressButton('Post');
+  await save('form-restored');
   await phone.pressButton('Back');
   await phone.pressButton('Discard');
 

@@ -1,11 +1,12 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { DiscardGuard } from '../../ui/DiscardGuard.js';
+import { Banner } from '../../ui/Banner.js';
 import { Screen } from '../../ui/Screen.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { TextField } from '../../ui/TextField.js';
 import { spacing } from '../../ui/theme.js';
 import { useForm } from '../../ui/useForm.js';
+import { useDraftAutosave } from '../hooks/useDraftAutosave.js';
 import { usePhotoSelection } from '../hooks/usePhotoSelection.js';
 import { usePostSubmission } from '../hooks/usePostSubmission.js';
 import { getLocationForLine } from '../postDraft.js';
@@ -13,27 +14,22 @@ import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, POST_TYPES, postSchema } from '../po
 import { LineField } from './LineField.js';
 import { LocationField } from './LocationField.js';
 import { PhotoField } from './PhotoField.js';
+import { PostDiscardGuard } from './PostDiscardGuard.js';
 import { PostFormFooter } from './PostFormFooter.js';
 
 const TYPE_OPTIONS = Object.entries(POST_TYPES).map(([value, { label }]) => ({ value, label }));
 
-const UPLOAD_PROMPT = {
-  title: 'Leave while sending?',
-  message: 'Sending continues, but if it fails your draft is lost.',
-  confirmLabel: 'Leave',
-  cancelLabel: 'Stay',
-};
-
-/** The form of a new post, or of `editedPost`. */
-export function PostForm({ title, initialDraft, editedPost }) {
-  const submission = usePostSubmission(editedPost);
+/** The form of a new post, or of `editedPost`. `isRestored` marks a stored `initialDraft`. */
+export function PostForm({ title, postId, initialDraft, isRestored, editedPost }) {
+  const submission = usePostSubmission({ postId, editedPost });
   const { values, errors, isSubmitting, setValue, getFieldProps, submitForm } = useForm({
     schema: postSchema,
     initialValues: initialDraft,
     onSubmit: submission.submitDraft,
   });
   const photoSelection = usePhotoSelection(values.photos, (photos) => setValue('photos', photos));
-  const hasChanges = !submission.isSaved && !shallowEqual(values, initialDraft);
+  const hasChanges = !submission.isSaved && (isRestored || !shallowEqual(values, initialDraft));
+  const autosave = useDraftAutosave(postId, hasChanges && !editedPost ? values : null);
 
   function handleLineChange(line) {
     setValue('location', getLocationForLine(values, line));
@@ -42,6 +38,7 @@ export function PostForm({ title, initialDraft, editedPost }) {
 
   function handleSubmit() {
     Keyboard.dismiss();
+    autosave.flushDraft();
     submitForm();
   }
 
@@ -59,6 +56,9 @@ export function PostForm({ title, initialDraft, editedPost }) {
   return (
     <Screen title={title} footer={footer}>
       <View style={[styles.fields, isSubmitting && styles.locked]}>
+        {isRestored && (
+          <Banner tone="info" icon="history" message="This is the post you hadn’t sent yet." />
+        )}
         <SegmentedControl
           label="Type"
           options={TYPE_OPTIONS}
@@ -87,10 +87,11 @@ export function PostForm({ title, initialDraft, editedPost }) {
           onChange={(location) => setValue('location', location)}
         />
       </View>
-      <DiscardGuard
+      <PostDiscardGuard
         isActive={hasChanges}
-        title={editedPost ? 'Discard your changes?' : 'Discard this post?'}
-        {...(isSubmitting && UPLOAD_PROMPT)}
+        isEdit={Boolean(editedPost)}
+        isSubmitting={isSubmitting}
+        onDiscard={autosave.discardDraft}
       />
     </Screen>
   );

@@ -1,26 +1,24 @@
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectUserId } from '../../account/accountSlice.js';
+import { useDispatch } from 'react-redux';
 import { showNotice } from '../../core/noticeSlice.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { describeSaveFailure } from '../failureMessages.js';
-import { createPostId } from '../services/postDocuments.js';
 
 /**
- * Saves a draft and then opens the post. Every attempt uses the same post id, so a retry cannot
+ * Saves a draft and then opens the post. Every attempt uses the same `postId`, so a retry cannot
  * create a duplicate. Returns `{ submitDraft, progress, failureMessage, isSaved }`.
  */
-export function usePostSubmission(editedPost) {
-  const { navigator, platform, posts } = useRuntime();
+export function usePostSubmission({ postId, editedPost }) {
+  const { navigator, postDrafts, posts } = useRuntime();
   const dispatch = useDispatch();
-  const userId = useSelector(selectUserId);
-  const [postId] = useState(() => editedPost?.id ?? createPostId(userId, platform.createId()));
   const [state, setState] = useState({});
 
   async function submitDraft(draft) {
     try {
       const onProgress = (progress) => setState({ progress });
       await posts.savePost({ postId, draft, editedPost, onProgress });
+      // The form may have closed during the request.
+      await postDrafts.deleteDraft(postId);
       dispatch(showNotice(editedPost ? 'Changes saved' : 'Posted to the community'));
       setState({ isSaved: true });
     } catch (error) {
