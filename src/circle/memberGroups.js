@@ -23,3 +23,6 @@ export function groupMembers(members, zoom) {
   }
   return groups;
 }
+
+export const excludeCurrentUser = (members) =>
+  members.filter(({ isCurrentUser }) => !isCurrentUser);

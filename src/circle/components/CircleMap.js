@@ -10,7 +10,7 @@ import { sizes, spacing } from '../../ui/theme.js';
 import { useNow } from '../../ui/useNow.js';
 import { selectCircle, selectCircleUserId, selectOtherMembers } from '../circleSlice.js';
 import { AvatarMarker } from '../layers/AvatarMarker.js';
-import { groupMembers } from '../memberGroups.js';
+import { excludeCurrentUser, groupMembers } from '../memberGroups.js';
 import { AGE_REFRESH_INTERVAL_MS } from '../members.js';
 import { showMembersOnMap } from '../showMembersOnMap.js';
 
@@ -28,7 +28,7 @@ function selectCircleBounds(state) {
   return [roundDown(west), roundDown(south), roundUp(east), roundUp(north)];
 }
 
-/** The user and the other members. A marker of one other member opens that member. */
+/** The user and the other members. A marker with one other member opens that member. */
 function CircleMarkers({ zoom }) {
   const { navigator } = useRuntime();
   const nowMs = useNow(AGE_REFRESH_INTERVAL_MS);
@@ -36,10 +36,12 @@ function CircleMarkers({ zoom }) {
   const name = useSelector((state) => selectCircle(state)?.memberNames[userId] ?? '');
   const currentUser = { userId, name, position: useSelector(selectPosition), isCurrentUser: true };
   return groupMembers([currentUser, ...useSelector(selectOtherMembers)], zoom).map((members) => {
-    const [member] = members;
-    const openMember = () => navigator.openScreen('Member', { userId: member.userId });
-    const onPress = members.length === 1 && !member.isCurrentUser ? openMember : undefined;
-    return <AvatarMarker key={member.userId} members={members} nowMs={nowMs} onPress={onPress} />;
+    const otherMembers = excludeCurrentUser(members);
+    const openMember = () => navigator.openScreen('Member', { userId: otherMembers[0].userId });
+    const onPress = otherMembers.length === 1 ? openMember : undefined;
+    return (
+      <AvatarMarker key={members[0].userId} members={members} nowMs={nowMs} onPress={onPress} />
+    );
   });
 }
 

@@ -4,6 +4,7 @@ import { formatList } from '../../ui/formatList.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
 import { colors, fonts, radii, shadows, spacing } from '../../ui/theme.js';
 import { MemberAvatar } from '../components/MemberAvatar.js';
+import { excludeCurrentUser } from '../memberGroups.js';
 
 const LABEL_HEIGHT = 22;
 const MAX_AVATAR_COUNT = 3;
@@ -16,7 +17,8 @@ const POSITION_DOT_RADIUS = 10;
  */
 export function AvatarMarker({ members, nowMs, avatarSize = 38, pointerPosition, onPress }) {
   const { MapMarker } = useRuntime().platform;
-  const names = members.map(({ name, isCurrentUser }) => (isCurrentUser ? 'You' : name));
+  const otherNames = excludeCurrentUser(members).map(({ name }) => name);
+  const names = otherNames.length > 0 ? otherNames : ['You'];
   const isRaised = Boolean(pointerPosition);
   const position = pointerPosition ?? members[0].position;
   const anchor = isRaised ? 'bottom' : 'center';
@@ -37,7 +39,7 @@ export function AvatarMarker({ members, nowMs, avatarSize = 38, pointerPosition,
         </View>
         <View style={styles.label}>
           <LabelText>{names[0]}</LabelText>
-          {names.length > 1 && <LabelText style={styles.count}>+{names.length - 1}</LabelText>}
+          {members.length > 1 && <LabelText style={styles.count}>+{members.length - 1}</LabelText>}
         </View>
         {isRaised && <View style={styles.pointer} />}
       </View>
