@@ -77,3 +77,8 @@ export function getSegmentCoordinates(points) {
     }),
   );
 }
+
+/** Returns the first and last `{ lat, lon }` of `points`. */
+export function getEndPositions(points) {
+  return [points[0], points.at(-1)].map(({ lat, lon }) => ({ lat, lon }));
+}

@@ -6,6 +6,7 @@ import { MapPreview } from '../../map/components/MapPreview.js';
 import { selectPosition } from '../../map/location/locationSlice.js';
 import { Button } from '../../ui/Button.js';
 import { Card, ListCard } from '../../ui/Card.js';
+import { formatPercent } from '../../ui/formatPercent.js';
 import { formatAge, formatTimestamp } from '../../ui/formatTime.js';
 import {
   formatCoordinates,
@@ -44,11 +45,7 @@ function MemberStats({ member: { position, speedMps, batteryPercent } }) {
           value={distanceText ?? UNKNOWN_VALUE}
         />
         <Stat isSmall label="Speed" value={formatSpeed(speedMps, units)} />
-        <Stat
-          isSmall
-          label="Battery"
-          value={batteryPercent === null ? UNKNOWN_VALUE : `${batteryPercent} %`}
-        />
+        <Stat isSmall label="Battery" value={formatPercent(batteryPercent)} />
       </StatRow>
     </Card>
   );

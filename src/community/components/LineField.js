@@ -13,6 +13,7 @@ import { useAction } from '../../ui/useAction.js';
 import { useUnits } from '../../ui/useUnits.js';
 import { formatLineSummary } from '../formatLineSummary.js';
 import { createDraftLine } from '../postDraft.js';
+import { readDraftLine } from '../services/readDraftLine.js';
 import { FormSection } from './FormSection.js';
 import { RecordPicker } from './RecordPicker.js';
 
@@ -55,12 +56,11 @@ function AttachedLine({ line, onChange }) {
 
 /** `line` is a draft line or null. */
 export function LineField({ line, error, onChange }) {
-  const { library, platform } = useRuntime();
+  const runtime = useRuntime();
   const [isChoosing, setIsChoosing] = useState(false);
   const [attachRecord, isAttaching] = useAction(async (record) => {
     setIsChoosing(false);
-    const points = await library.readPoints(record);
-    onChange(createDraftLine({ id: platform.createId(), record, points }));
+    onChange(await readDraftLine(runtime, record));
   }, 'That line could not be read from this phone.');
 
   function openPicker() {

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { showNotice } from '../../core/noticeSlice.js';
 import { truncateText } from '../../core/truncateText.js';
 import { PublishedLineActions } from '../../follow/components/PublishedLineActions.js';
 import { getLineStats } from '../../geo/lineStats.js';
@@ -22,14 +21,10 @@ import { useAttachment } from '../hooks/useAttachment.js';
 import { getPostTarget, PostLayers } from '../layers/PostLayers.js';
 
 function LineDetails({ title, points, onCursorChange }) {
-  const { navigator, store } = useRuntime();
+  const { navigator } = useRuntime();
   const stats = useMemo(() => getLineStats(points), [points]);
   const name = truncateText(title.trim(), MAX_NAME_LENGTH);
-
-  function openSavedRoute(recordId) {
-    store.dispatch(showNotice('Saved to your tracks'));
-    navigator.openScreen('TrackDetail', { recordId });
-  }
+  const openSavedRoute = (recordId) => navigator.openScreen('TrackDetail', { recordId });
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { useRuntime } from '../../ui/runtimeContext.js';
 
@@ -12,20 +12,15 @@ export function useDraftAutosave(postId, draft) {
     maxWait: MAX_DEBOUNCE_MS,
   });
 
-  useEffect(() => {
-    if (draft) {
-      scheduleWrite(postId, draft);
-    } else {
-      scheduleWrite.cancel();
-      postDrafts.deleteDraft(postId);
-    }
-  }, [draft, postDrafts, postId, scheduleWrite]);
+  const discardDraft = useCallback(() => {
+    scheduleWrite.cancel();
+    postDrafts.deleteDraft(postId);
+  }, [postDrafts, postId, scheduleWrite]);
 
-  return {
-    flushDraft: scheduleWrite.flush,
-    discardDraft() {
-      scheduleWrite.cancel();
-      postDrafts.deleteDraft(postId);
-    },
-  };
+  useEffect(() => {
+    if (draft) scheduleWrite(postId, draft);
+    else discardDraft();
+  }, [discardDraft, draft, postId, scheduleWrite]);
+
+  return { flushDraft: scheduleWrite.flush, discardDraft };
 }

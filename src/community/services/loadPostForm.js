@@ -1,14 +1,13 @@
 import { selectUserId } from '../../account/accountSlice.js';
 import { selectRecord } from '../../tracks/librarySlice.js';
-import { createDraftLine, createEditDraft, createRecordDraft, EMPTY_DRAFT } from '../postDraft.js';
+import { createEditDraft, createRecordDraft, EMPTY_DRAFT } from '../postDraft.js';
 import { createPostId } from './postDocuments.js';
+import { readDraftLine } from './readDraftLine.js';
 
 /** Resolves with null for a record that was deleted, or that belongs to the guest. */
-async function loadLine({ library, platform, store }, { recordId, hidesEnds }) {
-  const record = selectRecord(store.getState(), recordId);
-  if (!record) return null;
-  const points = await library.readPoints(record);
-  return createDraftLine({ id: platform.createId(), record, points, hidesEnds });
+async function loadLine(runtime, { recordId, hidesEnds }) {
+  const record = selectRecord(runtime.store.getState(), recordId);
+  return record && readDraftLine(runtime, record, hidesEnds);
 }
 
 async function loadEditDraft({ posts }, editedPost) {

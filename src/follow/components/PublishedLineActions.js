@@ -1,3 +1,5 @@
+import { showNotice } from '../../core/noticeSlice.js';
+import { getEndPositions } from '../../geo/line.js';
 import { Button } from '../../ui/Button.js';
 import { layoutStyles, Row } from '../../ui/Row.js';
 import { useRuntime } from '../../ui/runtimeContext.js';
@@ -9,12 +11,13 @@ import { FollowButton } from './FollowButton.js';
  * is a route, whose id goes to `onSaved`.
  */
 export function PublishedLineActions({ line, onSaved }) {
-  const { library } = useRuntime();
+  const { library, store } = useRuntime();
   const [saveRoute, isSaving] = useAction(async () => {
     const { name, points } = line;
-    const waypoints = [points[0], points.at(-1)].map(({ lat, lon }) => ({ lat, lon }));
-    const fields = { kind: 'route', source: 'community', name, waypoints };
-    onSaved((await library.createRecord(fields, points)).id);
+    const fields = { kind: 'route', source: 'community', name, waypoints: getEndPositions(points) };
+    const { id } = await library.createRecord(fields, points);
+    store.dispatch(showNotice('Saved to your tracks'));
+    onSaved(id);
   }, 'The route could not be saved. Free some space on this phone and try again.');
 
   return (

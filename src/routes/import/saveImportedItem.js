@@ -1,4 +1,5 @@
 import { getDurationS, getMovingDurationS } from '../../geo/duration.js';
+import { getEndPositions } from '../../geo/line.js';
 
 // GPX leaves the values of `type` open; these cover Headland's own and those of common exporters.
 const ACTIVITY_PATTERNS = {
@@ -23,8 +24,7 @@ function createTrackFields({ type, points }) {
 }
 
 function createRouteFields({ points }) {
-  const waypoints = [points[0], points.at(-1)].map(({ lat, lon }) => ({ lat, lon }));
-  return { source: 'gpx', waypoints };
+  return { source: 'gpx', waypoints: getEndPositions(points) };
 }
 
 /** Stores a line or a waypoint from readGpxDocument, and resolves to its record. */

@@ -1,8 +1,7 @@
 import { useCallback, useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../core/deviceSlice.js';
 import { callFunction } from '../../core/firebase.js';
-import { showNotice } from '../../core/noticeSlice.js';
 import { PublishedLineActions } from '../../follow/components/PublishedLineActions.js';
 import { getBounds } from '../../geo/bounds.js';
 import { showOnMap } from '../../map/showOnMap.js';
@@ -16,13 +15,9 @@ import { Skeleton } from '../../ui/Skeleton.js';
 import { useAsyncValue } from '../../ui/useAsyncValue.js';
 
 function SharedLine({ share, navigation }) {
-  const dispatch = useDispatch();
   const { name, kind, activity, points } = share;
   const line = useMemo(() => ({ ...share, bounds: getBounds(share.points) }), [share]);
-  function openSavedRoute(recordId) {
-    dispatch(showNotice('Saved to your tracks'));
-    navigation.replace('TrackDetail', { recordId });
-  }
+  const openSavedRoute = (recordId) => navigation.replace('TrackDetail', { recordId });
 
   const subtitle = <IconLabel icon="link-variant" label={`A ${kind} shared with you`} />;
   return (
